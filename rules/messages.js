@@ -1,0 +1,11 @@
+import { MAX_OPEN_REQUESTS } from './limits.js';
+
+/** Sentences that the server answers with and the app also shows by itself. */
+export const MESSAGES = {
+  slotTaken: 'That slot was just taken',
+  slotUnavailable: 'That time can no longer be booked. Choose another.',
+  openRequestLimit: `You already have ${MAX_OPEN_REQUESTS} open requests with this vet. Wait for an answer, or cancel one.`,
+  cancelCutoff: 'Contact the clinic to cancel',
+  photoTooLarge: 'That photo is larger than 5 MB. Choose a smaller one.',
+  notAnImage: 'That file is not a photo. Choose a JPEG, PNG or WebP image.',
+};

@@ -1,0 +1,24 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const MINUTES_A_DAY = 1440;
+
+/** Indexed as `Date.getUTCDay()` and an availability rule's `weekday` are. */
+export const WEEKDAYS = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+/** Milliseconds since 1970, from a Date, an ISO string or the same. */
+export const epochOf = (instant) => new Date(instant).getTime();
+
+/** The `YYYY-MM-DD` date on which an instant falls, at an offset from UTC. */
+export const dateAt = (instant, utcOffsetMinutes = 0) =>
+  new Date(epochOf(instant) + utcOffsetMinutes * MINUTE).toISOString().slice(0, 10);

@@ -1,0 +1,36 @@
+import { choice, email, flag, line, phone, record, wholeChoice } from './fields.js';
+import { CODE_LENGTH } from './limits.js';
+
+export const CHOOSABLE_ROLES = ['owner', 'vet'];
+export const REMINDER_LEAD_HOURS = [1, 2, 24];
+
+const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;
+
+export const code = () =>
+  line('Code', 40)
+    .transform((value) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+    .required(CODE_MESSAGE)
+    .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_MESSAGE);
+
+const displayName = () => line('Name', 80).required('Enter your name.');
+
+export const city = () => line('City', 80);
+
+export const emailSchema = record({ email: email() });
+export const codeSchema = record({ code: code() });
+export const emailAndCodeSchema = record({ email: email(), code: code() });
+
+export const roleSchema = record({
+  role: choice('Role', CHOOSABLE_ROLES).required('Choose whether you are an owner or a vet.'),
+  displayName: displayName(),
+  city: city(),
+});
+
+export const settingsSchema = record({
+  displayName: displayName().optional(),
+  city: city(),
+  phone: phone(),
+  reminderLeadHours: wholeChoice('Reminder time', REMINDER_LEAD_HOURS),
+  notificationsOn: flag('Notifications'),
+  pushToken: line('Push token', 500),
+});
