@@ -1,0 +1,38 @@
+import { signedIn, signedOut } from '../store/session';
+import { api } from './api';
+
+const post = (path) => (data) => ({ url: `/auth/v1/${path}`, method: 'post', data: data ?? {} });
+
+/** An `onQueryStarted` for endpoints that answer `{ token, user }`. */
+export const startSession = (_, { dispatch, queryFulfilled }) =>
+  queryFulfilled.then(
+    ({ data }) => data?.token && dispatch(signedIn(data)),
+    () => {}, // the caller shows the failure
+  );
+
+export const authApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getSignInOptions: build.query({ query: () => '/auth/v1/options' }),
+    requestCode: build.mutation({ query: post('code') }),
+    verifyCode: build.mutation({ query: post('verify'), onQueryStarted: startSession }),
+    requestReauthCode: build.mutation({ query: post('reauth/code') }),
+    reauthenticate: build.mutation({ query: post('reauth'), onQueryStarted: startSession }),
+    signOut: build.mutation({
+      query: () => ({ ...post('sign-out')(), timeout: 3000 }),
+      // The device forgets the sign-in even when the server cannot be told.
+      async onQueryStarted(_, { dispatch, queryFulfilled }) {
+        await queryFulfilled.catch(() => {});
+        dispatch(signedOut());
+      },
+    }),
+  }),
+});
+
+export const {
+  useGetSignInOptionsQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useRequestReauthCodeMutation,
+  useReauthenticateMutation,
+  useSignOutMutation,
+} = authApi;

@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { API_URL } from '../config/server';
+import { connectionChanged, selectOnline } from '../store/connection';
+import { api } from './api';
+
+/** Tracks whether our server can be reached, and refetches on reconnect and on foreground. */
+export function watchConnection(store) {
+  const { onOnline, onFocus } = api.internalActions;
+
+  // Before subscribing, or updates stop. The default probe would call an outside host.
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/health/v1`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async () => true,
+    useNativeReachability: false,
+  });
+
+  const stopNetInfo = NetInfo.addEventListener(({ isInternetReachable: online }) => {
+    if (online == null || online === selectOnline(store.getState())) return;
+    store.dispatch(connectionChanged(online));
+    if (online) store.dispatch(onOnline());
+  });
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') store.dispatch(onFocus());
+  });
+
+  return () => {
+    stopNetInfo();
+    appState.remove();
+  };
+}

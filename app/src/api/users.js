@@ -1,0 +1,27 @@
+import { userChanged } from '../store/session';
+import { api } from './api';
+
+/** An `onQueryStarted` for endpoints that answer with the signed-in user. */
+export const adoptUser = (_, { dispatch, queryFulfilled }) =>
+  queryFulfilled.then(
+    ({ data }) => dispatch(userChanged(data)),
+    () => {}, // the caller shows the failure
+  );
+
+export const { useGetMeQuery, useUpdateMeMutation, useChooseRoleMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    getMe: build.query({
+      query: () => '/users/v1/me',
+      providesTags: ['Me'],
+      onQueryStarted: adoptUser,
+    }),
+    updateMe: build.mutation({
+      query: (data) => ({ url: '/users/v1/me', method: 'patch', data }),
+      onQueryStarted: adoptUser,
+    }),
+    chooseRole: build.mutation({
+      query: (data) => ({ url: '/users/v1/me/role', method: 'post', data }),
+      onQueryStarted: adoptUser,
+    }),
+  }),
+});

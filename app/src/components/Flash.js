@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { flashEnded, selectFlash } from '../store/flash';
+import { space, tones, widths } from '../styles/theme';
+import { Callout } from './Callout';
+
+const DURATIONS = { success: 3000, danger: 6000 };
+const ABOVE_BOTTOM_BAR = 92;
+
+export function Flash() {
+  const flash = useSelector(selectFlash);
+  const dispatch = useDispatch();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!flash) return undefined;
+    AccessibilityInfo.announceForAccessibility(flash.text);
+    const timer = setTimeout(() => dispatch(flashEnded()), DURATIONS[flash.tone]);
+    return () => clearTimeout(timer);
+  }, [flash, dispatch]);
+
+  return (
+    <View role="status" style={[styles.layer, { bottom: bottom + ABOVE_BOTTOM_BAR }]}>
+      {flash && (
+        <Callout
+          tone={flash.tone}
+          message={flash.text}
+          style={[styles.flash, { borderColor: tones[flash.tone].color }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  flash: { width: '100%', maxWidth: widths.dialog, borderWidth: 1 },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../hooks/useOnline';
+import { layout } from '../styles/layout';
+import { size, space, tones } from '../styles/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const { color, backgroundColor } = tones.warning;
+
+export function OfflineBar() {
+  if (useOnline()) return null;
+  return (
+    <View role="status" aria-live="polite" style={styles.bar}>
+      <Icon name="wifi-off" size={size.smallIcon} color={color} />
+      <Text variant="label" color={color}>
+        Offline
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { ...layout.row, justifyContent: 'center', padding: space.sm, backgroundColor },
+});

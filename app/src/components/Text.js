@@ -1,0 +1,13 @@
+import { Text as NativeText } from 'react-native';
+import { typography } from '../styles/theme';
+
+/** `heading` is the level (1 to 3) at which screen readers list the text. */
+export function Text({ variant = 'body', color, center, heading, style, ...props }) {
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[typography[variant], color && { color }, center && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}

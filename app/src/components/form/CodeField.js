@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { typography } from '../../styles/theme';
+import { TextField } from './TextField';
+
+/** The emailed code. It submits its form on the sixth digit. */
+export function CodeField({ form, ...props }) {
+  return (
+    <TextField
+      form={form}
+      name="code"
+      label="6-digit code"
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      autoFocus
+      onChangeText={(text) => /^\d{6}$/.test(text.replace(/\s/g, '')) && form.submit()}
+      onSubmitEditing={form.submit}
+      style={styles.code}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: typography.headline.fontSize, letterSpacing: 8, textAlign: 'center' },
+});

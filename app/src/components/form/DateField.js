@@ -1,0 +1,27 @@
+import { formatFullDate } from '../../utils/time';
+import { DateTimeInput } from './DateTimeInput';
+import { FieldFrame } from './FieldFrame';
+import { useField } from './useField';
+
+/** `value`, `min` and `max` are YYYY-MM-DD. */
+export function DateInput({ value, ...props }) {
+  return (
+    <DateTimeInput mode="date" value={value} text={value && formatFullDate(value)} {...props} />
+  );
+}
+
+export function DateField({ form, name, min, max, ...frame }) {
+  const { value, onChange, error } = useField(form, name);
+  return (
+    <FieldFrame error={error} {...frame}>
+      <DateInput
+        label={frame.label}
+        min={min}
+        max={max}
+        value={value}
+        onChange={onChange}
+        invalid={Boolean(error)}
+      />
+    </FieldFrame>
+  );
+}

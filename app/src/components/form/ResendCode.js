@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../Button';
+import { Callout } from '../Callout';
+
+/** Asks for another emailed code with `send`, and clears the old one from `form`. */
+export function ResendCode({ form, send }) {
+  const [busy, setBusy] = useState(false);
+  const [outcome, setOutcome] = useState(null);
+
+  async function resend() {
+    setBusy(true);
+    try {
+      await send();
+      form.resetField('code');
+      setOutcome({ tone: 'success', message: 'A new code is on its way.' });
+    } catch ({ message }) {
+      setOutcome({ tone: 'danger', message });
+    }
+    setBusy(false);
+  }
+
+  return (
+    <View>
+      {outcome && <Callout {...outcome} />}
+      <Button kind="link" title="Send a new code" busy={busy} onPress={resend} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { lazy, Suspense, useState } from 'react';
+import { Screen } from './Screen';
+import { Skeleton } from './Skeleton';
+
+/** A screen whose script the web app fetches apart from the first, on `preload()` or first use. */
+export function lazyScreen(importScreen) {
+  let loaded;
+  const preload = async () => (loaded = await importScreen());
+
+  function LazyScreen(props) {
+    // A new lazy() for each mount, since one that has failed stays failed.
+    const [Content] = useState(() => loaded?.default ?? lazy(preload));
+    return (
+      <Suspense
+        fallback={
+          <Screen title="Loading">
+            <Skeleton />
+          </Screen>
+        }
+      >
+        <Content {...props} />
+      </Suspense>
+    );
+  }
+  return Object.assign(LazyScreen, { preload });
+}

@@ -1,0 +1,28 @@
+import { useSelector } from 'react-redux';
+import { useGetOwnVetProfileQuery } from '../api/ownVetProfile';
+import { useGetMeQuery } from '../api/users';
+import { audienceOf } from '../config/audiences';
+import { ReauthPrompt } from '../screens/auth/ReauthPrompt';
+import { selectSession } from '../store/session';
+import { AppNavigator } from './AppNavigator';
+import { Starting } from './Starting';
+
+/** Finds out who is here, and shows the screens that are theirs. */
+export function Gate(containerProps) {
+  const { restored, token, user } = useSelector(selectSession);
+  const me = useGetMeQuery(undefined, { skip: !token });
+  const isVet = user?.role === 'vet' && !user.deletionRequestedAt;
+  const vetProfile = useGetOwnVetProfileQuery(undefined, { skip: !isVet });
+
+  if (!restored) return <Starting />;
+  if (token && !user) return <Starting query={me} />;
+  if (isVet && vetProfile.currentData === undefined) return <Starting query={vetProfile} />;
+
+  const audience = audienceOf(user, vetProfile.currentData);
+  return (
+    <>
+      <AppNavigator key={`${audience} ${user?.id}`} audience={audience} {...containerProps} />
+      <ReauthPrompt />
+    </>
+  );
+}

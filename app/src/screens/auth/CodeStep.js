@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { codeSchema } from '../../../../rules/users.js';
+import {
+  useGetSignInOptionsQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+} from '../../api/auth';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { CodeField } from '../../components/form/CodeField';
+import { ResendCode } from '../../components/form/ResendCode';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { WelcomeCard } from '../../components/WelcomeCard';
+import { useServerForm } from '../../hooks/useServerForm';
+
+export function CodeStep({ email, onBack, below }) {
+  const { data: options } = useGetSignInOptionsQuery();
+  const [requestCode] = useRequestCodeMutation();
+  const [verifyCode] = useVerifyCodeMutation();
+  const form = useServerForm({
+    schema: codeSchema,
+    defaultValues: { code: '' },
+    onSubmit: ({ code }) => verifyCode({ email, code }).unwrap(),
+  });
+
+  return (
+    <WelcomeCard title="Check your email" message={`We sent a code to ${email}.`} below={below}>
+      {options?.hint && <Callout message={options.hint.text} />}
+      <CodeField form={form} />
+      <SubmitButton form={form} title="Sign in" />
+      <View>
+        <ResendCode form={form} send={() => requestCode({ email }).unwrap()} />
+        <Button kind="link" title="Use another email" onPress={onBack} />
+      </View>
+    </WelcomeCard>
+  );
+}

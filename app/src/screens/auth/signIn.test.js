@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { NO_CONNECTION, OWNER, page, refuse, renderApp } from '../../testing/render';
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const WRONG_CODE = refuse(400, 'wrong_code', 'That code is wrong or has expired.');
+
+const signedOut = (user = OWNER, routes = {}) =>
+  renderApp({
+    user: null,
+    routes: {
+      'POST /auth/v1/code': null,
+      'POST /auth/v1/verify': ({ body }) =>
+        body.code === '123456' ? { token: 'new', user } : WRONG_CODE,
+      'GET /users/v1/me': user,
+      ...routes,
+    },
+  });
+
+async function askForCode(email = 'owner@example.test') {
+  await type('Email', email);
+  press('Email me a code');
+}
+
+test('signs in on the sixth digit, however the address and the code were typed', async () => {
+  const { server } = await signedOut();
+  await askForCode('  Owner@Example.TEST ');
+  await type('6-digit code', '123 456');
+
+  await screen.findByRole('button', { name: 'Settings' });
+  expect(server.sent('POST /auth/v1/verify').map(({ body }) => body)).toEqual([
+    { email: 'owner@example.test', code: '123456' },
+  ]);
+});
+
+test('a bad address is refused at its field without asking the server', async () => {
+  const { server } = await signedOut();
+  await askForCode('owner@');
+
+  await screen.findByText('Please check the marked fields.');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('owner@');
+  expect(server.sent('POST /auth/v1/code')).toEqual([]);
+});
+
+test('an unreachable server keeps the address for another try', async () => {
+  const { server } = await signedOut(OWNER, { 'POST /auth/v1/code': NO_CONNECTION });
+  await askForCode();
+  await screen.findByText(/couldn't reach the server/);
+
+  server.routes['POST /auth/v1/code'] = null;
+  press('Email me a code');
+  await screen.findByText('We sent a code to owner@example.test.');
+});
+
+test('a wrong code says so, and a new one can be asked for', async () => {
+  const { server } = await signedOut();
+  await askForCode();
+  await type('6-digit code', '999999');
+  await screen.findByText('That code is wrong or has expired.');
+
+  press('Send a new code');
+  await screen.findByText('A new code is on its way.');
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  expect(server.sent('POST /auth/v1/code')).toHaveLength(2);
+});
+
+test("the demo's hint enters as one of its accounts", async () => {
+  const hint = {
+    text: 'The code is 000000.',
+    accounts: [{ label: 'Vet', email: 'vet@example.test' }],
+  };
+  await signedOut(OWNER, { 'GET /auth/v1/options': { providers: [], hint } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Vet' }));
+  await screen.findByText('We sent a code to vet@example.test.');
+});
+
+test('a newcomer chooses a role, a name and a suggested city', async () => {
+  const { server } = await renderApp({
+    user: { ...OWNER, role: null, displayName: null },
+    routes: { 'GET /vets/v1/cities': page([{ city: 'Orléans' }]), 'POST /users/v1/me/role': OWNER },
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: /Pet owner/ }));
+  await type('Your name', ' Sam Rivera ');
+  fireEvent.press(await screen.findByRole('button', { name: 'Orléans' }));
+  press('Continue');
+
+  await screen.findByRole('button', { name: 'Settings' });
+  expect(server.sent('POST /users/v1/me/role')[0].body).toEqual({
+    role: 'owner',
+    displayName: 'Sam Rivera',
+    city: 'Orléans',
+  });
+});

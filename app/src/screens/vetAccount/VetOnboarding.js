@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export default function VetOnboarding() {
+  return <Screen title="Apply to be listed" />;
+}

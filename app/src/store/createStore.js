@@ -1,0 +1,26 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { api } from '../api/api';
+import { attachSession } from '../api/http';
+import { connectionSlice } from './connection';
+import { flashSlice } from './flash';
+import { sessionSlice, signedOut } from './session';
+
+const forgetServerDataOnSignOut = (store) => (next) => (action) => {
+  const result = next(action);
+  if (signedOut.match(action)) store.dispatch(api.util.resetApiState());
+  return result;
+};
+
+export function createStore() {
+  const store = configureStore({
+    reducer: combineSlices(api, sessionSlice, connectionSlice, flashSlice),
+    // Uploads carry files, which the development checks would walk and reject.
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(
+        api.middleware,
+        forgetServerDataOnSignOut,
+      ),
+  });
+  attachSession(store);
+  return store;
+}

@@ -1,0 +1,101 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { dateAt, DAY, epochOf, MINUTE } from '../../../rules/time.js';
+
+// Phones reject some zone names, so a moment is shifted by its offset and formatted as UTC.
+// A "moment" is anything with `startAt` and `utcOffsetMinutes`: a slot, a visit, a notice's visit.
+// A "date" is YYYY-MM-DD.
+
+const [{ languageTag }] = getLocales();
+const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
+
+export const DEVICE_TIME_ZONE = timeZone;
+export const USES_24_HOUR_CLOCK = uses24hourClock ?? undefined;
+/** 0 is Sunday. */
+export const FIRST_WEEKDAY = (firstWeekday ?? 2) - 1;
+
+const formatters = new Map();
+
+/** Formats a date (or a UTC timestamp) in the device's locale, with any Intl options. */
+export function formatWith(value, options) {
+  const key = JSON.stringify(options);
+  if (!formatters.has(key)) {
+    formatters.set(key, new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' }));
+  }
+  return formatters.get(key).format(new Date(value));
+}
+
+const CLOCK = {
+  hour: uses24hourClock ? '2-digit' : 'numeric',
+  minute: '2-digit',
+  ...(uses24hourClock != null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
+};
+
+const wallTime = ({ startAt, utcOffsetMinutes }) => epochOf(startAt) + utcOffsetMinutes * MINUTE;
+
+/** The moment that an instant is on this device. */
+export const onDevice = (instant) => ({
+  startAt: instant,
+  utcOffsetMinutes: -new Date(instant).getTimezoneOffset(),
+});
+
+export const dateOf = (moment) => dateAt(wallTime(moment));
+export const minuteOfDay = (moment) => Math.floor((wallTime(moment) % DAY) / MINUTE);
+export const addDays = (date, days) => dateAt(Date.parse(date) + days * DAY);
+
+/** Today's date at an offset, or on this device. */
+export const today = (utcOffsetMinutes = onDevice(Date.now()).utcOffsetMinutes) =>
+  dateOf({ startAt: Date.now(), utcOffsetMinutes });
+
+/** "14:30" */
+export const formatTime = (moment) => formatWith(wallTime(moment), CLOCK);
+
+/** "14:30" for 870 minutes after midnight. */
+export const formatMinute = (minute) => formatWith(minute * MINUTE, CLOCK);
+
+/** "Fri 29 Jan", with the year when it is more than half a year away. */
+export function formatDate(date) {
+  const isFar = Math.abs(Date.parse(date) - Date.now()) > 183 * DAY;
+  return formatWith(date, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    ...(isFar && { year: 'numeric' }),
+  });
+}
+
+/** "29 January 2027" */
+export const formatFullDate = (date) =>
+  formatWith(date, { day: 'numeric', month: 'long', year: 'numeric' });
+
+/** "Monday" for 1. */
+export const formatWeekday = (weekday, width = 'long') =>
+  formatWith(addDays('2023-01-01', weekday), { weekday: width });
+
+/** "Today", "Tomorrow", "Yesterday" or "Fri 29 Jan", as seen at an offset or on this device. */
+export function formatRelativeDate(date, utcOffsetMinutes) {
+  const daysAhead = (Date.parse(date) - Date.parse(today(utcOffsetMinutes))) / DAY;
+  return ['Yesterday', 'Today', 'Tomorrow'][daysAhead + 1] ?? formatDate(date);
+}
+
+export const formatDay = (moment) => formatRelativeDate(dateOf(moment), moment.utcOffsetMinutes);
+
+/** "Today, 14:30" */
+export const formatDayAndTime = (moment) => `${formatDay(moment)}, ${formatTime(moment)}`;
+
+/** "Today, 14:30 to 15:00" */
+export const formatSpan = (visit) =>
+  `${formatDayAndTime(visit)} to ${formatTime({ ...visit, startAt: visit.endAt })}`;
+
+/** "Today, 14:30" on this device, for when something was written. */
+export const formatTimestamp = (instant) => formatDayAndTime(onDevice(instant));
+
+/** "15:30 where you are", with the day if that differs too; null when the clocks agree. */
+export function formatDeviceTime(moment) {
+  const local = onDevice(moment.startAt);
+  if (local.utcOffsetMinutes === moment.utcOffsetMinutes) return null;
+  const day = dateOf(local) === dateOf(moment) ? '' : `${formatDate(dateOf(local))}, `;
+  return `${day}${formatTime(local)} where you are`;
+}
+
+/** "New York time" for America/New_York. */
+export const formatZone = (zone) => `${zone.split('/').pop().replaceAll('_', ' ')} time`;
