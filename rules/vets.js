@@ -46,11 +46,14 @@ export const vetApplicationSchema = record({
 
 export const vetChangesSchema = vetApplicationSchema.partial();
 
-const note = () => paragraph('Note', 1000);
+export const reviewSchema = record({
+  note: paragraph('Note', 1000),
+  // The one that the administrator saw. A verdict on details that have since changed is refused.
+  applicationNumber: whole('Application number', 1, Number.MAX_SAFE_INTEGER),
+});
 
-export const reviewSchema = record({ note: note() });
-export const rejectionSchema = record({
-  note: note().required('Tell the vet why, so that they can apply again.'),
+export const rejectionSchema = reviewSchema.shape({
+  note: reviewSchema.fields.note.required('Tell the vet why, so that they can apply again.'),
 });
 
 const searchText = () => line('Search text', 100);

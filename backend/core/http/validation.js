@@ -1,0 +1,39 @@
+import { ValidationError } from 'yup';
+import { UUID } from '../../../rules/fields.js';
+import { notFound, Refusal } from '../errors.js';
+
+function refusalFor(error) {
+  const fields = {};
+  for (const { path, message } of error.inner) {
+    if (path) fields[path.match(/^\w+/)[0]] ??= message;
+  }
+  return new Refusal('invalid', error.errors[0], { fields });
+}
+
+/** Routes declare the yup schemas of rules/, and get their input as those schemas tidy it. */
+export function validateWithYup(app, clock) {
+  app.setValidatorCompiler(({ schema }) => (input) => {
+    try {
+      const options = { abortEarly: false, context: { now: clock.now() } };
+      return { value: schema.validateSync(input ?? {}, options) };
+    } catch (error) {
+      if (error instanceof ValidationError) return { error: refusalFor(error) };
+      throw error;
+    }
+  });
+
+  // An action that needs no input may come with a JSON content type and no body.
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parseJson(request, body, done),
+  );
+
+  // Every path parameter is an id.
+  app.addHook('preValidation', ({ params }, _reply, done) => {
+    for (const name in params) {
+      if (!UUID.test(params[name])) return done(notFound('record'));
+      params[name] = params[name].toLowerCase();
+    }
+    done();
+  });
+}
