@@ -1,0 +1,43 @@
+// Limits on signing in. They are counted in the database, so they hold across processes.
+import { MINUTE } from '../../rules/time.js';
+import { after } from '../core/clock.js';
+import { Refusal } from '../core/errors.js';
+import { hashOf } from '../core/ids.js';
+
+// A limit is `{key, max, per}`: at most `max` attempts within `per` milliseconds of the first.
+const keyHash = ({ key, per }) => hashOf(`${key}:${per}`);
+
+function tooMany(now, resetsAt) {
+  const minutes = Math.ceil((resetsAt - now) / MINUTE);
+  const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+  return new Refusal('rate_limited', `Too many attempts. Try again in ${wait}.`);
+}
+
+/** Counts one attempt against each limit in turn, and refuses at the first that it exceeds. */
+export async function countAttempt(tx, limits) {
+  for (const limit of limits) {
+    const { attempts, resetsAt } = await tx.one(
+      `INSERT INTO attempt_counts AS counted (key_hash, attempts, resets_at) VALUES ($1, 1, $3)
+       ON CONFLICT (key_hash) DO UPDATE SET
+         attempts = CASE WHEN counted.resets_at > $2 THEN counted.attempts + 1 ELSE 1 END,
+         resets_at = CASE WHEN counted.resets_at > $2 THEN counted.resets_at ELSE $3 END
+       RETURNING attempts, resets_at`,
+      [keyHash(limit), tx.now, after(tx.now, limit.per)],
+    );
+    if (attempts > limit.max) throw tooMany(tx.now, resetsAt);
+  }
+}
+
+/** Takes back an attempt that turned out not to be a failure. */
+export const uncountAttempt = (tx, limits) =>
+  tx.query('UPDATE attempt_counts SET attempts = attempts - 1 WHERE key_hash = ANY ($1)', [
+    limits.map(keyHash),
+  ]);
+
+export function forgetOldAttempts({ db, clock }) {
+  return db.query(
+    `DELETE FROM attempt_counts WHERE key_hash IN (
+       SELECT key_hash FROM attempt_counts WHERE resets_at <= $1 FOR UPDATE SKIP LOCKED)`,
+    [clock.now()],
+  );
+}

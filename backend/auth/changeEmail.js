@@ -1,0 +1,31 @@
+import { invalidField, Refusal } from '../core/errors.js';
+import { queueMail } from '../notifications/outbox.js';
+import { isAdminAddress, presentUser, updateAccount } from '../users/accounts.js';
+import { redeemCode, sendCode } from './codes.js';
+
+const UNIQUE_VIOLATION = '23505';
+
+const challenge = (user, email) => ({ subject: `change-email:${user.id}`, email });
+
+const addressTaken = () => invalidField('email', 'That address belongs to another account.');
+
+export function sendEmailChangeCode(context, user, { email }, client) {
+  if (user.role === 'admin') {
+    throw new Refusal('forbidden', "An administrator's address is set on the server.");
+  }
+  if (email === user.email) throw invalidField('email', 'That is already your address.');
+  return sendCode(context, { ...challenge(user, email), client });
+}
+
+/** Only whoever holds the new mailbox learns whether it already has an account. */
+export const changeEmail = (context, user, { email, code }, client) =>
+  redeemCode(context, { ...challenge(user, email), code, client }, async (tx) => {
+    if (isAdminAddress(context.config, email)) throw addressTaken();
+    const account = await updateAccount(tx, user.id, { email }).catch((error) => {
+      throw error.code === UNIQUE_VIOLATION ? addressTaken() : error;
+    });
+    const subject = 'Your email address was changed';
+    const text = `Your Pet Healthcare Booking account now signs in with ${email}.\n\nIf you did not change it, contact the people who run the service.`;
+    await queueMail(tx, [{ userId: user.id, to: user.email, subject, text }]);
+    return presentUser(context.config, account, user.lastAuthAt);
+  });

@@ -1,0 +1,43 @@
+import { FRESH_SIGN_IN } from '../../rules/limits.js';
+import { Refusal } from '../core/errors.js';
+import { userOfToken } from './sessions.js';
+
+const ANY_ROLE = ['owner', 'vet', 'admin'];
+
+export async function authenticate(context, request) {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const user = token && (await userOfToken(context, token));
+  if (!user) throw new Refusal('unauthenticated', 'Sign in to continue.');
+  return user;
+}
+
+export function requireRole(user, access = ANY_ROLE) {
+  if (user.beingDeleted) {
+    throw new Refusal('forbidden', 'This account is being deleted. Undo that to use it again.');
+  }
+  if (![access].flat().includes(user.role)) {
+    throw new Refusal('forbidden', 'Your account cannot do that.');
+  }
+}
+
+export function requireFreshSignIn(user, now) {
+  if (now - user.lastAuthAt > FRESH_SIGN_IN) {
+    throw new Refusal('reauth_required', 'Confirm that it is you with the code that we email.');
+  }
+}
+
+/**
+ * Closes every route to all but signed-in users with a role, unless its config says otherwise:
+ * - `access`: 'anyone', 'signedIn' (with or without a role), a role, or a list of roles
+ * - `fresh`: the device must have signed in within the last 15 minutes
+ */
+export function guardRoutes(app, context) {
+  app.decorateRequest('user', null);
+  app.addHook('onRequest', async (request) => {
+    const { access, fresh } = request.routeOptions.config;
+    if (access === 'anyone') return;
+    request.user = await authenticate(context, request);
+    if (access !== 'signedIn') requireRole(request.user, access);
+    if (fresh) requireFreshSignIn(request.user, context.clock.now());
+  });
+}

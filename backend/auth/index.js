@@ -1,0 +1,13 @@
+import { EVERY_MINUTE } from '../core/jobs.js';
+import { forgetOldAttempts } from './attempts.js';
+import { forgetExpiredCodes } from './codes.js';
+import { routes } from './routes.js';
+import { endExpiredSessions } from './sessions.js';
+
+export default {
+  routes,
+  jobs: [endExpiredSessions, forgetExpiredCodes, forgetOldAttempts].map((run) => ({
+    run,
+    schedule: EVERY_MINUTE,
+  })),
+};

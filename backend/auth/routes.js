@@ -1,0 +1,61 @@
+import { codeSchema, emailAndCodeSchema, emailSchema } from '../../rules/users.js';
+import { changeEmail, sendEmailChangeCode } from './changeEmail.js';
+import { signOutDevice } from './sessions.js';
+import { reauthenticate, sendReauthCode, sendSignInCode, signIn } from './signIn.js';
+
+export function routes(app, context) {
+  const anyone = { access: 'anyone' };
+  const signedIn = { access: 'signedIn' };
+  const fresh = { fresh: true };
+
+  app.get('/auth/v1/options', { config: anyone }, async () => ({
+    providers: [],
+    hint: context.config.signInHint ?? null,
+  }));
+
+  app.post(
+    '/auth/v1/code',
+    { config: anyone, schema: { body: emailSchema } },
+    async ({ body, ip }, reply) => {
+      await sendSignInCode(context, body, ip);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/v1/verify',
+    { config: anyone, schema: { body: emailAndCodeSchema } },
+    ({ body, ip }) => signIn(context, body, ip),
+  );
+
+  app.post('/auth/v1/reauth/code', { config: signedIn }, async ({ user, ip }, reply) => {
+    await sendReauthCode(context, user, ip);
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/auth/v1/reauth',
+    { config: signedIn, schema: { body: codeSchema } },
+    ({ user, body, ip }) => reauthenticate(context, user, body, ip),
+  );
+
+  app.post('/auth/v1/sign-out', { config: signedIn }, async ({ user }, reply) => {
+    await context.transaction((tx) => signOutDevice(tx, user.deviceId));
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/auth/v1/email/code',
+    { config: fresh, schema: { body: emailSchema } },
+    async ({ user, body, ip }, reply) => {
+      await sendEmailChangeCode(context, user, body, ip);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/v1/email',
+    { config: fresh, schema: { body: emailAndCodeSchema } },
+    ({ user, body, ip }) => changeEmail(context, user, body, ip),
+  );
+}

@@ -1,0 +1,37 @@
+import multipart from '@fastify/multipart';
+import { UPLOADER_OF_PURPOSE, uploadSchema } from '../../rules/files.js';
+import { MAX_PHOTO_BYTES } from '../../rules/limits.js';
+import { MESSAGES } from '../../rules/messages.js';
+import { authenticate, requireRole } from '../auth/guard.js';
+import { invalidField, Refusal } from '../core/errors.js';
+import { storePhoto } from './store.js';
+import { viewPhoto } from './view.js';
+
+async function uploadedBytes(request) {
+  try {
+    return await (await request.file()).toBuffer();
+  } catch (error) {
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE')
+      throw new Refusal('too_large', MESSAGES.photoTooLarge);
+    throw invalidField('file', 'Send one photo as multipart form data, in a part named "file".');
+  }
+}
+
+export async function routes(app, context) {
+  await app.register(multipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, parts: 5, fieldSize: 1024 },
+  });
+
+  app.post('/files/v1', { schema: { querystring: uploadSchema } }, async (request, reply) => {
+    const { user, query } = request;
+    requireRole(user, UPLOADER_OF_PURPOSE[query.purpose]);
+    const photo = await storePhoto(context, user, query.purpose, await uploadedBytes(request));
+    return reply.code(201).send(photo);
+  });
+
+  // Open because the guide is. Every other photo asks for the caller.
+  app.get('/files/v1/:id', { config: { access: 'anyone' } }, async (request, reply) => {
+    const jpeg = await viewPhoto(context, request.params.id, () => authenticate(context, request));
+    return reply.type('image/jpeg').send(jpeg);
+  });
+}

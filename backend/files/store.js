@@ -1,0 +1,40 @@
+import { invalidField, Refusal } from '../core/errors.js';
+import { idOrNull, newId } from '../core/ids.js';
+import { lockActiveAccount } from '../users/accounts.js';
+import { reencode } from './reencode.js';
+
+const MAX_PHOTOS_A_USER = 200;
+
+// A licence must stay legible.
+const LONGEST_SIDE = { pet: 1024, profile: 1024, guide: 1280, license: 2400 };
+
+const keeperOf = (user, purpose) => (purpose === 'guide' ? null : user.id);
+
+export async function storePhoto(context, user, purpose, upload) {
+  const jpeg = await reencode(upload, LONGEST_SIDE[purpose]);
+  return context.transaction(async (tx) => {
+    await lockActiveAccount(tx, user.id);
+    const { stored } = await tx.one('SELECT count(*) AS stored FROM files WHERE user_id = $1', [
+      user.id,
+    ]);
+    if (stored >= MAX_PHOTOS_A_USER) {
+      const message = `An account can keep ${MAX_PHOTOS_A_USER} photos. Unused ones are cleared after a day.`;
+      throw new Refusal('too_large', message);
+    }
+    return tx.one(
+      `INSERT INTO files (id, user_id, purpose, jpeg, created_at) VALUES ($1, $2, $3, $4, $5)
+       RETURNING id`,
+      [newId(), keeperOf(user, purpose), purpose, jpeg, tx.now],
+    );
+  });
+}
+
+/** A record may point only at a photo that this user uploaded for that purpose. */
+export async function requireOwnPhoto(tx, user, { id, purpose, field }) {
+  if (!id) return;
+  const photo = await tx.one(
+    'SELECT FROM files WHERE id = $1 AND user_id IS NOT DISTINCT FROM $2 AND purpose = $3 FOR KEY SHARE',
+    [idOrNull(id), keeperOf(user, purpose), purpose],
+  );
+  if (!photo) throw invalidField(field, 'That photo could not be found. Add it again.');
+}

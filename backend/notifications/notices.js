@@ -1,0 +1,48 @@
+// A notice stores only its kind and target. Names are looked up on reading, so a purge leaves none.
+import { hasExpired } from '../../rules/transitions.js';
+import { found } from '../core/errors.js';
+import { LAST_NUMBER, pageOf, readCursor } from '../core/paging.js';
+import { utcOffsetMinutes } from '../core/zones.js';
+
+const MAX_UNREAD_COUNT = 1000;
+
+/** Selects the rows of `source`, a query on notifications, with what each is about. */
+export const withTargets = (source) => `
+  SELECT n.*, a.start_at, a.status, a.decline_reason, a.moved_to_id, p.name AS pet_name,
+    v.full_name AS vet_name, coalesce(v.timezone, a.timezone) AS timezone
+  FROM (${source}) n
+  LEFT JOIN appointments a ON a.id = n.target_id
+  LEFT JOIN pets p ON p.id = a.pet_id
+  LEFT JOIN vets v ON v.id = coalesce(a.vet_id, n.target_id)`;
+
+export function presentNotice(row) {
+  const { id, userId, kind, targetId, read, createdAt, vetName, startAt } = row;
+  const visit = startAt && {
+    startAt,
+    utcOffsetMinutes: utcOffsetMinutes(row.timezone, startAt),
+    petName: row.petName,
+    moved: row.movedToId !== null,
+    expired: hasExpired(row),
+  };
+  return { id, userId, kind, targetId, read, createdAt, vetName, visit };
+}
+
+const PAGE = `${withTargets(
+  'SELECT * FROM notifications WHERE user_id = $1 AND seq < $2 ORDER BY seq DESC LIMIT $3',
+)} ORDER BY n.seq DESC`;
+
+const ONE = withTargets('SELECT * FROM notifications WHERE user_id = $1 AND id = $2');
+
+export async function listNotices(db, userId, { cursor, limit }) {
+  const [before = LAST_NUMBER] = readCursor(cursor, 'number');
+  const rows = await db.query(PAGE, [userId, before, limit + 1]);
+  const { unreadCount } = await db.one(
+    `SELECT count(*) AS unread_count
+     FROM (SELECT FROM notifications WHERE user_id = $1 AND NOT read LIMIT $2) unread`,
+    [userId, MAX_UNREAD_COUNT],
+  );
+  return { ...pageOf(rows, limit, (row) => [row.seq], presentNotice), unreadCount };
+}
+
+export const readNotice = async (db, userId, id) =>
+  presentNotice(found(await db.one(ONE, [userId, id]), 'notice'));

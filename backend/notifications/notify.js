@@ -1,0 +1,41 @@
+import { NOTICE_KINDS } from '../../rules/notices.js';
+import { MINUTE } from '../../rules/time.js';
+import { after } from '../core/clock.js';
+import { idOrNull, newId } from '../core/ids.js';
+import { pushService } from './pushService.js';
+
+const EMAIL_IF_UNREAD_FOR = 2 * MINUTE;
+
+const isWorthAnEmail = ({ kind }) => NOTICE_KINDS[kind].target !== 'post';
+
+/** Writes `{userId, kind, targetId}` notices in the transaction of the change that they report. */
+export async function notify(tx, wanted) {
+  const notices = wanted.filter(({ userId }) => userId).map((each) => ({ ...each, id: newId() }));
+  if (notices.length === 0) return;
+  await tx.query(
+    `INSERT INTO notifications (id, user_id, kind, target_id, email_due_at, created_at)
+     SELECT id, user_id, kind, target_id, CASE WHEN emailed THEN $6::timestamptz END, $7
+     FROM unnest($1::uuid[], $2::uuid[], $3::text[], $4::uuid[], $5::boolean[])
+       AS notice (id, user_id, kind, target_id, emailed)`,
+    [
+      notices.map((notice) => notice.id),
+      notices.map((notice) => notice.userId),
+      notices.map((notice) => notice.kind),
+      notices.map((notice) => notice.targetId),
+      notices.map(isWorthAnEmail),
+      after(tx.now, EMAIL_IF_UNREAD_FOR),
+      tx.now,
+    ],
+  );
+  for (const notice of notices) pushService.schedule(tx, notice);
+}
+
+const MARK_READ = 'UPDATE notifications SET read = true, email_due_at = NULL WHERE user_id = $1';
+
+export const markRead = (db, userId, noticeId) =>
+  db.one(`${MARK_READ} AND id = $2 RETURNING id`, [userId, noticeId]);
+
+export const markTargetRead = (db, userId, targetId) =>
+  db.query(`${MARK_READ} AND NOT read AND target_id = $2`, [userId, idOrNull(targetId)]);
+
+export const markAllRead = (db, userId) => db.query(`${MARK_READ} AND NOT read`, [userId]);

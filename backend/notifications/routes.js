@@ -1,0 +1,27 @@
+import { listQuery } from '../../rules/fields.js';
+import { markReadSchema } from '../../rules/notices.js';
+import { found } from '../core/errors.js';
+import { listNotices, readNotice } from './notices.js';
+import { markAllRead, markRead, markTargetRead } from './notify.js';
+
+export function routes(app, { db }) {
+  app.get('/notifications/v1', { schema: { querystring: listQuery() } }, ({ user, query }) =>
+    listNotices(db, user.id, query),
+  );
+
+  app.get('/notifications/v1/:id', ({ user, params }) => readNotice(db, user.id, params.id));
+
+  app.post('/notifications/v1/:id/read', async ({ user, params }, reply) => {
+    found(await markRead(db, user.id, params.id), 'notice');
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/notifications/v1/read',
+    { schema: { body: markReadSchema } },
+    async ({ user, body }, reply) => {
+      await (body.targetId ? markTargetRead(db, user.id, body.targetId) : markAllRead(db, user.id));
+      return reply.code(204).send();
+    },
+  );
+}

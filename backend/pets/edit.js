@@ -1,0 +1,59 @@
+import { MAX_PETS } from '../../rules/limits.js';
+import { found, Refusal } from '../core/errors.js';
+import { idOrNull, newId } from '../core/ids.js';
+import { requireOwnPhoto } from '../files/store.js';
+import { lockActiveAccount } from '../users/accounts.js';
+import { presentPet } from './records.js';
+
+/** Locks the owner and then the pet, so that a booking and a deletion cannot pass each other. */
+export async function lockOwnPet(tx, ownerId, id) {
+  const pet = await tx.one(
+    `SELECT pets.id FROM users JOIN pets ON pets.owner_id = users.id
+     WHERE users.id = $1 AND deletion_requested_at IS NULL AND pets.id = $2 AND NOT deleted
+     FOR NO KEY UPDATE OF users, pets`,
+    [ownerId, idOrNull(id)],
+  );
+  found(pet, 'pet');
+}
+
+async function columnsFor(tx, owner, { utcOffsetMinutes, ...details }) {
+  await requireOwnPhoto(tx, owner, { id: details.photoId, purpose: 'pet', field: 'photoId' });
+  return { ...details, updatedAt: tx.now };
+}
+
+export async function addPet(tx, owner, details) {
+  await lockActiveAccount(tx, owner.id);
+  const { kept } = await tx.one(
+    'SELECT count(*) AS kept FROM pets WHERE owner_id = $1 AND NOT deleted',
+    [owner.id],
+  );
+  if (kept >= MAX_PETS) throw new Refusal('invalid', `An account can keep ${MAX_PETS} pets.`);
+  const columns = await columnsFor(tx, owner, details);
+  return presentPet(
+    await tx.insert('pets', { ...columns, id: newId(), ownerId: owner.id, createdAt: tx.now }),
+  );
+}
+
+export async function changePet(tx, owner, id, changes) {
+  await lockOwnPet(tx, owner.id, id);
+  return presentPet(await tx.update('pets', id, await columnsFor(tx, owner, changes)));
+}
+
+export async function deletePet(tx, owner, id) {
+  await lockOwnPet(tx, owner.id, id);
+  const upcoming = await tx.one(
+    `SELECT FROM appointments
+     WHERE pet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2 LIMIT 1`,
+    [id, tx.now],
+  );
+  if (upcoming) {
+    throw new Refusal('has_upcoming_visits', 'This pet has an upcoming visit. Cancel that first.');
+  }
+  await tx.query(
+    `UPDATE pets SET deleted = true, updated_at = $2, breed = NULL, birth_date = NULL,
+       estimated_age_years = NULL, sex = DEFAULT, weight_kg = NULL, allergies = DEFAULT,
+       conditions = DEFAULT, medications = DEFAULT, vaccination_notes = NULL, photo_id = NULL
+     WHERE id = $1`,
+    [id, tx.now],
+  );
+}

@@ -1,0 +1,24 @@
+import { roleSchema, settingsSchema } from '../../rules/users.js';
+import { chooseRole, findAccount, presentUser, updateAccount } from './accounts.js';
+
+export function routes(app, { db, config }) {
+  const signedIn = { access: 'signedIn' };
+
+  app.get('/users/v1/me', { config: signedIn }, async ({ user }) =>
+    presentUser(config, await findAccount(db, user.id), user.lastAuthAt),
+  );
+
+  app.patch(
+    '/users/v1/me',
+    { config: signedIn, schema: { body: settingsSchema } },
+    async ({ user, body }) =>
+      presentUser(config, await updateAccount(db, user.id, body), user.lastAuthAt),
+  );
+
+  app.post(
+    '/users/v1/me/role',
+    { config: signedIn, schema: { body: roleSchema } },
+    async ({ user, body }) =>
+      presentUser(config, await chooseRole(db, user, body), user.lastAuthAt),
+  );
+}
