@@ -1,0 +1,10 @@
+import { EVERY_MINUTE } from '../core/jobs.js';
+import { extendFreeSlots, projectFreeSlots } from './freeSlots.js';
+import { routes } from './routes.js';
+
+export default {
+  routes,
+  listeners: { 'slots.changed': (tx, { diary, span }) => projectFreeSlots(tx, diary, span) },
+  prepare: extendFreeSlots,
+  jobs: [{ run: extendFreeSlots, schedule: EVERY_MINUTE }],
+};

@@ -1,0 +1,36 @@
+import { found } from '../core/errors.js';
+import { idOrNull } from '../core/ids.js';
+
+const PUBLIC_COLUMNS = `id, full_name, clinic_name, city, address, phone, timezone, bio,
+  qualifications, years_practice, species_treated, specialties, services, fee_note, photo_id,
+  slot_minutes, verification`;
+
+const FROM_VETS = 'FROM vets JOIN schedules ON vet_id = id';
+
+/** What only the vet and administrators see. */
+export const SELECT_FULL_PROFILE = `
+  SELECT ${PUBLIC_COLUMNS}, user_id, license_number, issuing_body, license_doc_id, review_note,
+    was_verified, application_number
+  ${FROM_VETS}`;
+
+export const readPublicProfile = async (db, id) =>
+  found(
+    await db.one(`SELECT ${PUBLIC_COLUMNS} ${FROM_VETS} WHERE id = $1 AND listed`, [id]),
+    'vet',
+  );
+
+export const readFullProfile = async (db, id) =>
+  found(await db.one(`${SELECT_FULL_PROFILE} WHERE id = $1`, [id]), 'vet profile');
+
+/**
+ * Taken by every transaction that touches a vet's time or visits, after the owner's and the pet's
+ * locks. Read what it protects in a later statement: this one's snapshot predates the wait.
+ */
+export const lockVet = (tx, id) =>
+  tx.query('SELECT FROM vets WHERE id = $1 FOR NO KEY UPDATE', [idOrNull(id)]);
+
+/** Saves changes to a vet's row and tells the domains that depend on it. */
+export async function saveVet(tx, id, changes) {
+  await tx.update('vets', id, changes);
+  await tx.emit('vet.changed', { vetId: id });
+}
