@@ -1,0 +1,12 @@
+import { randomCode } from './auth/codes.js';
+import { systemClock } from './core/clock.js';
+import { readConfig } from './core/config.js';
+import { smtpMailer, terminalMailer } from './core/mail.js';
+import { startServer } from './server.js';
+
+/** The real server: real time, random codes, real mail. */
+export function startProduction(env) {
+  const config = readConfig(env);
+  const mailer = config.smtpUrl ? smtpMailer(config) : terminalMailer;
+  return startServer({ config, clock: systemClock, mailer, makeCode: randomCode });
+}

@@ -1,0 +1,51 @@
+import pino from 'pino';
+import { buildApp } from './app.js';
+import { openDatabase } from './core/database/index.js';
+import { migrate } from './core/database/migrate.js';
+import { vacuumEmbedded } from './core/database/vacuum.js';
+import { createTransactions } from './core/events.js';
+import { EVERY_HOUR, scheduleJobs } from './core/jobs.js';
+import { DOMAINS } from './domains.js';
+
+export const JOBS = DOMAINS.flatMap((domain) => domain.jobs ?? []);
+
+const LISTENERS = DOMAINS.map((domain) => domain.listeners ?? {});
+
+// Only these: a database error's other fields quote the row that it was about.
+const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
+
+/**
+ * Opens the database and listens. `parts` are what the real server and the stand-in supply
+ * differently: `config`, `clock`, `mailer` and `makeCode`. With the database, the log and
+ * `transaction`, they make the `context` that every domain is handed.
+ */
+export async function startServer(parts, { extend, runJobs = true } = {}) {
+  const { config, clock, mailer } = parts;
+  const log = pino({ level: config.logLevel, serializers: { err: describeError } });
+  const db = await openDatabase(config, log);
+  const stopping = new AbortController();
+  const transaction = createTransactions({ db, clock }, LISTENERS);
+  const context = { ...parts, db, log, transaction, stopping: stopping.signal };
+  let app, stopJobs;
+
+  async function close() {
+    stopping.abort();
+    await Promise.all([app?.close(), stopJobs?.()]);
+    mailer.close();
+    await db.close();
+  }
+
+  try {
+    await migrate(db, config.kind);
+    for (const domain of DOMAINS) await domain.prepare?.(context);
+    app = await buildApp(context, extend);
+    const url = await app.listen({ host: config.host, port: config.port });
+    if (runJobs) {
+      stopJobs = scheduleJobs(context, [...JOBS, { run: vacuumEmbedded, schedule: EVERY_HOUR }]);
+    }
+    return { url, app, context, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { after } from 'node:test';
+import { startStandIn } from '../standIn/index.js';
+import { createPostgresDatabase, POSTGRES_URL } from './databases.js';
+
+/** A Thursday, at noon in London. */
+export const NOW = '2027-01-28T12:00:00.000Z';
+
+/**
+ * A stand-in on an empty database: PostgreSQL under `test:postgres`, or else PGlite in memory.
+ * It stops when the current test, or the file, ends. `options` are `startStandIn`'s.
+ */
+export async function startTestServer(options = {}) {
+  const bringsDatabase = options.databaseUrl || options.dataDir;
+  const database = POSTGRES_URL && !bringsDatabase ? await createPostgresDatabase() : null;
+  const server = await startStandIn({ now: NOW, databaseUrl: database?.databaseUrl, ...options });
+  after(async () => {
+    await server.close();
+    await database?.drop();
+  });
+  const { db, clock, mailer, config } = server.context;
+
+  /** Moves the clock forward and runs the jobs that are due. */
+  async function setClock(now) {
+    const response = await fetch(`${server.url}/__stand-in/clock`, {
+      method: 'PUT',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ now: new Date(now) }),
+    });
+    assert.equal(response.status, 204, await response.text());
+  }
+
+  return {
+    ...server,
+    db,
+    databaseUrl: config.databaseUrl,
+    now: clock.now,
+    setClock,
+    advance: (milliseconds) => setClock(clock.now().getTime() + milliseconds),
+    mailTo: (address) => mailer.kept.filter((message) => message.to === address),
+  };
+}
