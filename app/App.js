@@ -12,7 +12,7 @@ const store = createStore();
 
 function ConnectedApp() {
   useEffect(() => watchConnection(store), []);
-  useEffect(() => keepOnDevice(store), []);
+  useEffect(() => void keepOnDevice(store), []);
   return <Gate />;
 }
 

@@ -28,6 +28,6 @@ export async function subsetIcons(sourceDir, outputDir) {
     { targetFormat: 'sfnt', noLayoutClosure: true },
   );
   await mkdir(outputDir, { recursive: true });
-  await writeFile(path.join(outputDir, `${FONT}.json`), JSON.stringify(glyphs));
+  await writeFile(path.join(outputDir, `${FONT}.json`), `${JSON.stringify(glyphs, null, 2)}\n`);
   await writeFile(path.join(outputDir, `${FONT}.ttf`), font);
 }

@@ -1,10 +1,14 @@
-import { userChanged } from '../store/session';
+import { selectSession, userChanged } from '../store/session';
 import { api } from './api';
 
 /** An `onQueryStarted` for endpoints that answer with the signed-in user. */
-export const adoptUser = (_, { dispatch, queryFulfilled }) =>
+export const adoptUser = (_, { dispatch, getState, queryFulfilled }) =>
   queryFulfilled.then(
-    ({ data }) => dispatch(userChanged(data)),
+    ({ data }) => {
+      // An answer can outlive the sign-in that asked for it.
+      const { token, user } = selectSession(getState());
+      if (token && (!user || user.id === data.id)) dispatch(userChanged(data));
+    },
     () => {}, // the caller shows the failure
   );
 

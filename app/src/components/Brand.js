@@ -1,15 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { layout } from '../styles/layout';
-import { colors, radius, space } from '../styles/theme';
-import { Icon } from './Icon';
+import { space } from '../styles/theme';
 import { Text } from './Text';
 
 export function Brand({ style }) {
   return (
     <View style={[styles.brand, style]}>
-      <View style={styles.mark}>
-        <Icon name="paw" color={colors.onPrimary} />
-      </View>
+      <Image aria-hidden source={require('../../assets/logo.png')} style={styles.logo} />
       <Text variant="subtitle" style={layout.shrink}>
         Pet Healthcare
       </Text>
@@ -19,5 +16,5 @@ export function Brand({ style }) {
 
 const styles = StyleSheet.create({
   brand: { ...layout.row, gap: space.gap },
-  mark: { padding: space.sm, borderRadius: radius.card, backgroundColor: colors.primary },
+  logo: { width: 40, height: 40 },
 });

@@ -1,11 +1,16 @@
 import { lazy, Suspense, useState } from 'react';
+import { loadSharedScript } from '../utils/loadSharedScript';
 import { Screen } from './Screen';
 import { Skeleton } from './Skeleton';
 
 /** A screen whose script the web app fetches apart from the first, on `preload()` or first use. */
 export function lazyScreen(importScreen) {
   let loaded;
-  const preload = async () => (loaded = await importScreen());
+  async function preload() {
+    await loadSharedScript();
+    loaded = await importScreen();
+    return loaded;
+  }
 
   function LazyScreen(props) {
     // A new lazy() for each mount, since one that has failed stays failed.

@@ -1,4 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,7 +9,7 @@ const CHECK_FIELDS = { code: 'invalid', message: 'Please check the marked fields
  * failure, whose `fields` go to their inputs. Whatever was typed stays.
  */
 export function useServerForm({ schema, onSubmit, ...options }) {
-  const form = useForm({ resolver: yupResolver(schema), ...options });
+  const form = useForm({ resolver: standardSchemaResolver(schema), ...options });
   const { isDirty, errors } = form.formState;
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState(null);

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { useGetOwnVetProfileQuery } from '../api/ownVetProfile';
 import { useGetMeQuery } from '../api/users';
 import { audienceOf } from '../config/audiences';
+import { useOfflineCopy } from '../hooks/useOfflineCopy';
 import { ReauthPrompt } from '../screens/auth/ReauthPrompt';
 import { selectSession } from '../store/session';
 import { AppNavigator } from './AppNavigator';
@@ -13,6 +14,7 @@ export function Gate(containerProps) {
   const me = useGetMeQuery(undefined, { skip: !token });
   const isVet = user?.role === 'vet' && !user.deletionRequestedAt;
   const vetProfile = useGetOwnVetProfileQuery(undefined, { skip: !isVet });
+  useOfflineCopy(user);
 
   if (!restored) return <Starting />;
   if (token && !user) return <Starting query={me} />;

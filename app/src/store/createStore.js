@@ -1,8 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
 import { api } from '../api/api';
 import { attachSession } from '../api/http';
 import { connectionSlice } from './connection';
 import { flashSlice } from './flash';
+import { offlineCopySlice } from './offlineCopy';
 import { sessionSlice, signedOut } from './session';
 
 const forgetServerDataOnSignOut = (store) => (next) => (action) => {
@@ -12,8 +15,12 @@ const forgetServerDataOnSignOut = (store) => (next) => (action) => {
 };
 
 export function createStore() {
+  const offlineCopy = persistReducer(
+    { key: offlineCopySlice.name, storage: AsyncStorage, timeout: 0 },
+    offlineCopySlice.reducer,
+  );
   const store = configureStore({
-    reducer: combineSlices(api, sessionSlice, connectionSlice, flashSlice),
+    reducer: combineSlices(api, sessionSlice, connectionSlice, flashSlice, { offlineCopy }),
     // Uploads carry files, which the development checks would walk and reject.
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(

@@ -1,14 +1,31 @@
-import { selectToken, sessionRestored } from './session';
-import { readToken, writeToken } from './tokenStorage';
+import { persistStore } from 'redux-persist';
+import { selectOfflineCopy } from './offlineCopy';
+import { selectSession, selectUser, sessionRestored, signedIn } from './session';
+import { readSignIn, watchOtherTabs, writeSignIn } from './tokenStorage';
 
-/** Restores the sign-in that the device kept, and keeps every later one. */
-export function keepOnDevice(store) {
-  readToken().then((token) => {
-    store.dispatch(sessionRestored({ token, user: null }));
-    let kept = token;
-    store.subscribe(() => {
-      const current = selectToken(store.getState());
-      if (current !== kept) writeToken((kept = current));
-    });
+/** Restores the sign-in and the offline copy that the device kept, and keeps them from then on. */
+export async function keepOnDevice(store) {
+  const [signIn] = await Promise.all([
+    // A keychain that cannot be read, as after a restore to another phone, means signing in again.
+    readSignIn().catch(() => null),
+    new Promise((resolve) => persistStore(store, null, resolve)),
+  ]);
+  const { user: keptUser } = selectOfflineCopy(store.getState());
+  let keptToken = signIn?.token ?? null;
+  store.dispatch(
+    sessionRestored({
+      token: keptToken,
+      user: signIn && keptUser?.id === signIn.userId ? keptUser : null,
+    }),
+  );
+
+  store.subscribe(() => {
+    const { token, user } = selectSession(store.getState());
+    if (token === keptToken) return;
+    keptToken = token;
+    writeSignIn(token && { token, userId: user?.id });
   });
+  watchOtherTabs((token) =>
+    store.dispatch(signedIn({ token, user: selectUser(store.getState()) })),
+  );
 }

@@ -16,10 +16,7 @@ export const sessionSlice = createSlice({
     sessionRestored: (_, { payload: { token, user } }) => ({ ...SIGNED_OUT, token, user }),
     signedIn: (_, { payload: { token, user } }) => ({ ...SIGNED_OUT, token, user }),
     signedOut: (_, { payload }) => ({ ...SIGNED_OUT, expired: Boolean(payload?.expired) }),
-    userChanged(session, { payload: user }) {
-      // An answer can outlive the sign-in that asked for it.
-      if (session.token && (!session.user || session.user.id === user.id)) session.user = user;
-    },
+    userChanged: (session, { payload: user }) => ({ ...session, user }),
     reauthRequested: (session) => ({ ...session, reauthPending: true }),
     reauthCancelled: (session) => ({ ...session, reauthPending: false }),
   },

@@ -1,12 +1,15 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session-token';
+const KEY = 'sign-in';
+const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const readToken = () => SecureStore.getItemAsync(KEY);
+/** A sign-in is `{ token, userId }`, or null. */
+export const readSignIn = async () => JSON.parse(await SecureStore.getItemAsync(KEY));
 
-export const writeToken = (token) =>
-  token
-    ? SecureStore.setItemAsync(KEY, token, {
-        keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
-      })
+export const writeSignIn = (signIn) =>
+  signIn
+    ? SecureStore.setItemAsync(KEY, JSON.stringify(signIn), THIS_DEVICE_ONLY)
     : SecureStore.deleteItemAsync(KEY);
+
+/** Only a browser has other tabs. */
+export function watchOtherTabs() {}

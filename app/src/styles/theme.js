@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 export const colors = {
   primary: '#6A6C51',
@@ -60,9 +60,9 @@ export const typography = {
 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     background: colors.page,

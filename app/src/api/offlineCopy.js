@@ -1,0 +1,27 @@
+import { MAX_PAGE_SIZE } from '../../../rules/limits.js';
+import { listCopied } from '../store/offlineCopy';
+import { api } from './api';
+
+const LISTS = {
+  pets: { url: '/pets/v1', tag: 'Pet' },
+  upcoming: { url: '/appointments/v1', scope: 'upcoming', tag: 'Appointment' },
+  past: { url: '/appointments/v1', scope: 'past', tag: 'Appointment' },
+};
+
+export const { useCopyListQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** While subscribed, keeps one of an owner's lists on the device as it changes. */
+    copyList: build.query({
+      query: ({ name }) => ({
+        url: LISTS[name].url,
+        params: { scope: LISTS[name].scope, limit: MAX_PAGE_SIZE },
+      }),
+      providesTags: (_page, _failure, { name }) => [LISTS[name].tag],
+      onQueryStarted: (list, { dispatch, queryFulfilled }) =>
+        queryFulfilled.then(
+          ({ data }) => dispatch(listCopied({ ...list, items: data.items })),
+          () => {}, // the older copy stands
+        ),
+    }),
+  }),
+});
