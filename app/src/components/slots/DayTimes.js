@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useSteadyList } from '../../hooks/useSteadyList';
+import { layout } from '../../styles/layout';
+import { partOfDay, startOf } from '../../utils/slots';
+import { formatDate, formatDay } from '../../utils/time';
+import { Text } from '../Text';
+import { TileGrid } from '../TileGrid';
+import { SlotButton } from './SlotButton';
+
+// A time that opens while the day is on show goes under the others, so that none of them moves.
+const groupOf = ({ item, late }) => (late ? 'just opened' : partOfDay(item));
+
+/** One day's times by part of day. `note` follows the first heading. */
+export function DayTimes({ day, note, onPick }) {
+  const rows = useSteadyList(day.slots, startOf);
+  const columns = useIsWide() ? 4 : 3;
+  if (rows.length === 0) {
+    return <Text variant="detail">No free times on {formatDate(day.date)}. Try another day.</Text>;
+  }
+
+  return [...new Set(rows.map(groupOf))].map((group, index) => (
+    <View key={group} style={layout.tightStack}>
+      <Text variant="detail">
+        <Text variant="label">{`${formatDay(rows[0].item)}, ${group}`}</Text>
+        {index === 0 && ` · ${note}`}
+      </Text>
+      <TileGrid columns={columns}>
+        {rows
+          .filter((row) => groupOf(row) === group)
+          .map(({ id, item, gone }) => (
+            <SlotButton key={id} slot={item} gone={gone} onPick={onPick} />
+          ))}
+      </TileGrid>
+    </View>
+  ));
+}
