@@ -2,19 +2,17 @@ import cors from '@fastify/cors';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './auth/guard.js';
 import { answerError } from './core/http/answerErrors.js';
+import { secureApi } from './core/http/securityHeaders.js';
 import { validateWithYup } from './core/http/validation.js';
-import { serveWebApp } from './core/http/webApp.js';
+import { webApp } from './core/http/webApp.js';
 import { DOMAINS } from './domains.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
 async function api(app, { context }) {
+  secureApi(app, context.config);
   guardRoutes(app, context);
   validateWithYup(app, context.clock);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
 
   app.get('/health/v1', { config: { access: 'anyone' } }, async () => {
     await context.db.query('SELECT 1');
@@ -40,6 +38,6 @@ export async function buildApp(context, extend) {
   // Tokens travel in a header, never in a cookie, so other origins gain nothing by calling.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await app.register(api, { prefix: '/api', context });
-  await serveWebApp(app, context.config.webRoot);
+  await app.register(webApp, { config: context.config });
   return app;
 }

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js';
+import { notFound, Refusal } from '../errors.js';
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
@@ -19,4 +19,8 @@ export function answerError(error, request, reply) {
   if (refusal.cause) request.log.warn({ err: refusal.cause }, refusal.message);
   const { statusCode, code, message, details } = refusal;
   return reply.code(statusCode).send({ error: code, message, ...details });
+}
+
+export function answerNotFound() {
+  throw notFound('address');
 }
