@@ -7,6 +7,6 @@ import { startServer } from './server.js';
 /** The real server: real time, random codes, real mail. */
 export function startProduction(env) {
   const config = readConfig(env);
-  const mailer = config.smtpUrl ? smtpMailer(config) : terminalMailer;
+  const mailer = config.smtp ? smtpMailer(config) : terminalMailer;
   return startServer({ config, clock: systemClock, mailer, makeCode: randomCode });
 }

@@ -1,18 +1,16 @@
-import pino from 'pino';
 import { buildApp } from './app.js';
 import { openDatabase } from './core/database/index.js';
 import { migrate } from './core/database/migrate.js';
 import { vacuumEmbedded } from './core/database/vacuum.js';
 import { createTransactions } from './core/events.js';
+import { listen } from './core/http/connections.js';
 import { EVERY_HOUR, scheduleJobs } from './core/jobs.js';
+import { createLog } from './core/log.js';
 import { DOMAINS } from './domains.js';
 
 export const JOBS = DOMAINS.flatMap((domain) => domain.jobs ?? []);
 
 const LISTENERS = DOMAINS.map((domain) => domain.listeners ?? {});
-
-// Only these: a database error's other fields quote the row that it was about.
-const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
 
 /**
  * Opens the database and listens. `parts` are what the real server and the stand-in supply
@@ -21,7 +19,7 @@ const describeError = ({ name, code, message, stack }) => ({ name, code, message
  */
 export async function startServer(parts, { extend, runJobs = true } = {}) {
   const { config, clock, mailer } = parts;
-  const log = pino({ level: config.logLevel, serializers: { err: describeError } });
+  const log = createLog(config.logLevel);
   const db = await openDatabase(config, log);
   const stopping = new AbortController();
   const transaction = createTransactions({ db, clock }, LISTENERS);
@@ -39,7 +37,7 @@ export async function startServer(parts, { extend, runJobs = true } = {}) {
     await migrate(db, config.kind);
     for (const domain of DOMAINS) await domain.prepare?.(context);
     app = await buildApp(context, extend);
-    const url = await app.listen({ host: config.host, port: config.port });
+    const url = await listen(app, config);
     if (runJobs) {
       stopJobs = scheduleJobs(context, [...JOBS, { run: vacuumEmbedded, schedule: EVERY_HOUR }]);
     }

@@ -1,5 +1,5 @@
 // Limits on signing in. They are counted in the database, so they hold across processes.
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
 import { after } from '../core/clock.js';
 import { Refusal } from '../core/errors.js';
 import { hashOf } from '../core/ids.js';
@@ -10,7 +10,9 @@ const keyHash = ({ key, per }) => hashOf(`${key}:${per}`);
 function tooMany(now, resetsAt) {
   const minutes = Math.ceil((resetsAt - now) / MINUTE);
   const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
-  return new Refusal('rate_limited', `Too many attempts. Try again in ${wait}.`);
+  return new Refusal('rate_limited', `Too many attempts. Try again in ${wait}.`, {
+    retryAfterSeconds: Math.ceil((resetsAt - now) / SECOND),
+  });
 }
 
 /** Counts one attempt against each limit in turn, and refuses at the first that it exceeds. */

@@ -5,6 +5,7 @@ import { CODE_LENGTH } from '../../rules/limits.js';
 import { DAY, HOUR, MINUTE } from '../../rules/time.js';
 import { after } from '../core/clock.js';
 import { Refusal } from '../core/errors.js';
+import { networkOf } from '../core/http/requestLimits.js';
 import { hashOf } from '../core/ids.js';
 import { countAttempt, uncountAttempt } from './attempts.js';
 
@@ -15,13 +16,13 @@ const TRIES_A_CODE = 5;
 const requestLimits = ({ rateLimits }, subject, client) =>
   rateLimits
     ? [
-        { key: `requests-from:${client}`, max: 300, per: HOUR },
+        { key: `requests-from:${networkOf(client)}`, max: 300, per: HOUR },
         { key: `requests:${subject}`, max: 10, per: 15 * MINUTE },
       ]
     : [];
 
 const failureLimits = ({ rateLimits }, subject, client) => [
-  ...(rateLimits ? [{ key: `failures-from:${client}`, max: 300, per: HOUR }] : []),
+  ...(rateLimits ? [{ key: `failures-from:${networkOf(client)}`, max: 300, per: HOUR }] : []),
   { key: `failures:${subject}`, max: 10, per: HOUR },
   { key: `failures:${subject}`, max: 30, per: DAY },
 ];

@@ -1,15 +1,23 @@
 import { FRESH_SIGN_IN } from '../../rules/limits.js';
 import { Refusal } from '../core/errors.js';
+import { limitRequests } from '../core/http/requestLimits.js';
 import { userOfToken } from './sessions.js';
 
 const ANY_ROLE = ['owner', 'vet', 'admin'];
 
-export async function authenticate(context, request) {
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const user = token && (await userOfToken(context, token));
+function callerOf(context, { headers }) {
+  const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  return token ? userOfToken(context, token) : null;
+}
+
+function requireSignIn(user) {
   if (!user) throw new Refusal('unauthenticated', 'Sign in to continue.');
   return user;
 }
+
+/** For an open route that needs its caller only sometimes. */
+export const authenticate = async (context, request) =>
+  requireSignIn(await callerOf(context, request));
 
 export function requireRole(user, access = ANY_ROLE) {
   if (user.beingDeleted) {
@@ -31,12 +39,15 @@ export function requireFreshSignIn(user, now) {
  * - `access`: 'anyone', 'signedIn' (with or without a role), a role, or a list of roles
  * - `fresh`: the device must have signed in within the last 15 minutes
  */
-export function guardRoutes(app, context) {
+export async function guardRoutes(app, context) {
+  const countRequest = await limitRequests(app, context.config);
   app.decorateRequest('user', null);
   app.addHook('onRequest', async (request) => {
     const { access, fresh } = request.routeOptions.config;
-    if (access === 'anyone') return;
-    request.user = await authenticate(context, request);
+    if (access === 'anyone') return countRequest(request);
+    request.user = await callerOf(context, request);
+    await countRequest(request);
+    requireSignIn(request.user);
     if (access !== 'signedIn') requireRole(request.user, access);
     if (fresh) requireFreshSignIn(request.user, context.clock.now());
   });

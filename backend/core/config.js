@@ -1,34 +1,71 @@
 import path from 'node:path';
-import { email } from '../../rules/fields.js';
-import { StartupError } from './errors.js';
+import {
+  demand,
+  isLoopback,
+  readAdminEmails,
+  readCount,
+  readDatabaseUrl,
+  readLogLevel,
+  readMailFrom,
+  readPort,
+  readSmtp,
+  readTls,
+  readTrustedProxies,
+} from './settings.js';
+
+export { readPort };
 
 export const WEB_ROOT = path.join(import.meta.dirname, '../../app/dist');
 
-export function readPort(text, setting) {
-  if (!/^\d+$/.test(text) || Number(text) > 65535) {
-    throw new StartupError(`${setting} must be a port number, such as 3000.`);
-  }
-  return Number(text);
+const trimmed = (env) =>
+  Object.fromEntries(Object.entries(env).map(([name, text]) => [name, text?.trim()]));
+
+/** Where the data lives. It is all that the backup commands need to know. */
+export function readDatabaseConfig(environment) {
+  const env = trimmed(environment);
+  if (env.DATABASE_URL) return { databaseUrl: readDatabaseUrl(env.DATABASE_URL) };
+  const dataDir = path.resolve(env.DATA_DIR || 'data/server');
+  demand(
+    !dataDir.split(path.sep).includes('node_modules'),
+    'DATA_DIR lies inside node_modules, where the next install would erase it. Name another folder.',
+  );
+  return { dataDir };
 }
 
-function readAdminEmails(text) {
-  const addresses = text.split(/[\s,;]+/).filter(Boolean);
-  const faulty = addresses.find((address) => !email().isValidSync(address));
-  if (faulty) throw new StartupError(`ADMIN_EMAILS holds "${faulty}", which is not an address.`);
-  return addresses.map((address) => email().cast(address));
+function requireSafeExposure({ host, tls, trustedProxies, smtp }) {
+  if (isLoopback(host)) return;
+  const missing = [
+    !tls && !trustedProxies && 'HTTPS (TLS_CERT and TLS_KEY, or TRUSTED_PROXIES)',
+    !smtp && 'a mail server (SMTP_URL)',
+  ].filter(Boolean);
+  demand(
+    missing.length === 0,
+    `HOST is ${host}, which other machines can reach, so the server needs ${missing.join(' and ')}.`,
+  );
 }
 
-/** The real server's settings, from environment variables. */
-export const readConfig = (env) => ({
-  kind: 'production',
-  host: env.HOST || '127.0.0.1',
-  port: readPort(env.PORT || '3000', 'PORT'),
-  dataDir: path.resolve(env.DATA_DIR || 'data/server'),
-  databaseUrl: env.DATABASE_URL || null,
-  smtpUrl: env.SMTP_URL || null,
-  mailFrom: env.MAIL_FROM || 'Pet Healthcare Booking <no-reply@localhost>',
-  adminEmails: readAdminEmails(env.ADMIN_EMAILS ?? ''),
-  rateLimits: true,
-  logLevel: env.LOG_LEVEL || 'info',
-  webRoot: WEB_ROOT,
-});
+/** The real server's settings, from environment variables. docs/operations.md describes them. */
+export function readConfig(environment) {
+  const env = trimmed(environment);
+  const config = {
+    kind: 'production',
+    ...readDatabaseConfig(env),
+    host: env.HOST || '127.0.0.1',
+    port: readPort(env.PORT || '3000', 'PORT'),
+    tls: env.TLS_CERT || env.TLS_KEY ? readTls(env.TLS_CERT, env.TLS_KEY) : null,
+    trustedProxies: readTrustedProxies(env.TRUSTED_PROXIES ?? ''),
+    smtp: env.SMTP_URL ? readSmtp(env.SMTP_URL) : null,
+    mailFrom: env.MAIL_FROM
+      ? readMailFrom(env.MAIL_FROM)
+      : 'Pet Healthcare Booking <no-reply@localhost>',
+    adminEmails: readAdminEmails(env.ADMIN_EMAILS ?? ''),
+    rateLimits: true,
+    requestsAMinute: env.REQUESTS_A_MINUTE
+      ? readCount(env.REQUESTS_A_MINUTE, 'REQUESTS_A_MINUTE')
+      : null,
+    logLevel: readLogLevel(env.LOG_LEVEL || 'info'),
+    webRoot: WEB_ROOT,
+  };
+  requireSafeExposure(config);
+  return config;
+}

@@ -5,9 +5,10 @@ import { SECOND } from '../../rules/time.js';
 const SMTP_TIMEOUT = 10 * SECOND;
 
 /** A mailer is `{send({to, subject, text}), close()}`. Mail is plain text only. */
-export function smtpMailer({ smtpUrl, mailFrom }) {
+export function smtpMailer({ smtp, mailFrom }) {
   const transport = nodemailer.createTransport({
-    url: smtpUrl,
+    ...smtp,
+    dnsTimeout: SMTP_TIMEOUT,
     connectionTimeout: SMTP_TIMEOUT,
     greetingTimeout: SMTP_TIMEOUT,
     socketTimeout: SMTP_TIMEOUT,

@@ -7,6 +7,15 @@ import { invalidField, Refusal } from '../core/errors.js';
 import { storePhoto } from './store.js';
 import { viewPhoto } from './view.js';
 
+const PHOTO_PART = {
+  consumes: ['multipart/form-data'],
+  body: {
+    type: 'object',
+    required: ['file'],
+    properties: { file: { type: 'string', format: 'binary' } },
+  },
+};
+
 async function uploadedBytes(request) {
   try {
     return await (await request.file()).toBuffer();
@@ -22,7 +31,8 @@ export async function routes(app, context) {
     limits: { fileSize: MAX_PHOTO_BYTES, parts: 5, fieldSize: 1024 },
   });
 
-  app.post('/files/v1', { schema: { querystring: uploadSchema } }, async (request, reply) => {
+  const upload = { config: { openApi: PHOTO_PART }, schema: { querystring: uploadSchema } };
+  app.post('/files/v1', upload, async (request, reply) => {
     const { user, query } = request;
     requireRole(user, UPLOADER_OF_PURPOSE[query.purpose]);
     const photo = await storePhoto(context, user, query.purpose, await uploadedBytes(request));

@@ -10,17 +10,22 @@ const LONGEST_SIDE = { pet: 1024, profile: 1024, guide: 1280, license: 2400 };
 
 const keeperOf = (user, purpose) => (purpose === 'guide' ? null : user.id);
 
+async function requireRoom(db, user) {
+  const { stored } = await db.one('SELECT count(*) AS stored FROM files WHERE user_id = $1', [
+    user.id,
+  ]);
+  if (stored < MAX_PHOTOS_A_USER) return;
+  const message = `An account can keep ${MAX_PHOTOS_A_USER} photos. Unused ones are cleared after a day.`;
+  throw new Refusal('too_large', message);
+}
+
 export async function storePhoto(context, user, purpose, upload) {
+  // Once before the costly part, and again under the lock.
+  await requireRoom(context.db, user);
   const jpeg = await reencode(upload, LONGEST_SIDE[purpose]);
   return context.transaction(async (tx) => {
     await lockActiveAccount(tx, user.id);
-    const { stored } = await tx.one('SELECT count(*) AS stored FROM files WHERE user_id = $1', [
-      user.id,
-    ]);
-    if (stored >= MAX_PHOTOS_A_USER) {
-      const message = `An account can keep ${MAX_PHOTOS_A_USER} photos. Unused ones are cleared after a day.`;
-      throw new Refusal('too_large', message);
-    }
+    await requireRoom(tx, user);
     return tx.one(
       `INSERT INTO files (id, user_id, purpose, jpeg, created_at) VALUES ($1, $2, $3, $4, $5)
        RETURNING id`,

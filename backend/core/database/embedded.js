@@ -41,9 +41,17 @@ class DurableFS extends NodeFS {
   }
 }
 
+function openLockFile(dataDir) {
+  try {
+    fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return fs.openSync(path.join(dataDir, 'lock'), 'a+');
+  } catch (error) {
+    throw new StartupError(`Cannot write to ${dataDir} (${error.code}). Check DATA_DIR.`);
+  }
+}
+
 function lockFolder(dataDir) {
-  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const descriptor = fs.openSync(path.join(dataDir, 'lock'), 'a+');
+  const descriptor = openLockFile(dataDir);
   if (locks.tryLock(descriptor)) return () => fs.closeSync(descriptor);
   fs.closeSync(descriptor);
   throw new StartupError(

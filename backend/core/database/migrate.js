@@ -3,7 +3,7 @@ import Postgrator from 'postgrator';
 import { StartupError } from '../errors.js';
 
 const MIGRATIONS = fileURLToPath(new URL('../../migrations/*.sql', import.meta.url));
-const MIGRATION_LOCK = 1;
+const SCHEMA_LOCK = 1;
 
 const WRONG_KIND = {
   production: 'This database belongs to the real server, so the stand-in will not open it.',
@@ -15,6 +15,53 @@ const asPostgratorResult = (rows) => ({
   rows: rows.map((row) => ({ ...row, column_name: row.columnName })),
 });
 
+const postgratorOver = (tx) =>
+  new Postgrator({
+    driver: 'pg',
+    migrationPattern: MIGRATIONS.replaceAll('\\', '/'),
+    newline: 'LF',
+    execQuery: async (sql) => asPostgratorResult(await tx.run(sql)),
+    execSqlScript: tx.run,
+  });
+
+async function requireKnown(postgrator, version, subject) {
+  if (version <= (await postgrator.getMaxVersion())) return version;
+  throw new StartupError(`${subject} is from a newer release than this one. Upgrade first.`);
+}
+
+/** The database's schema version, which is 0 while it is empty. */
+async function schemaVersion(tx) {
+  const postgrator = postgratorOver(tx);
+  return requireKnown(postgrator, await postgrator.getDatabaseVersion(), 'The database');
+}
+
+/** The same, for a command that has no use for an empty database. */
+export async function versionOfData(tx) {
+  const version = await schemaVersion(tx);
+  if (version > 0) return version;
+  throw new StartupError('The database is empty. Check DATABASE_URL or DATA_DIR.');
+}
+
+/** Runs the migrations up to `version`, a backup's, or else all of them. */
+export async function applyMigrations(tx, version) {
+  const postgrator = postgratorOver(tx);
+  const target = version && String(await requireKnown(postgrator, version, 'The backup'));
+  await postgrator.migrate(target).catch((error) => {
+    if (!error.message.startsWith('MD5 checksum failed')) throw error;
+    throw new StartupError(`This data was made by other migrations than ours: ${error.message}.`);
+  });
+}
+
+/** One transaction that may change the schema. Processes starting together queue for it. */
+export const changeSchema = (db, work) =>
+  db.transaction(
+    async (tx) => {
+      await tx.query('SELECT pg_advisory_xact_lock($1)', [SCHEMA_LOCK]);
+      return work(tx);
+    },
+    { unhurried: true },
+  );
+
 async function claimInstallation(tx, kind) {
   const installation = await tx.one('SELECT kind FROM installation');
   if (!installation) await tx.insert('installation', { kind });
@@ -23,20 +70,9 @@ async function claimInstallation(tx, kind) {
   }
 }
 
-/** Brings the schema up to date in one transaction, which processes starting together queue for. */
 export const migrate = (db, kind) =>
-  db.transaction(async (tx) => {
-    await tx.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
-    const postgrator = new Postgrator({
-      driver: 'pg',
-      migrationPattern: MIGRATIONS.replaceAll('\\', '/'),
-      newline: 'LF',
-      execQuery: async (sql) => asPostgratorResult(await tx.run(sql)),
-      execSqlScript: tx.run,
-    });
-    if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
-      throw new StartupError('The database is from a newer release than this one. Upgrade first.');
-    }
-    await postgrator.migrate();
+  changeSchema(db, async (tx) => {
+    await schemaVersion(tx);
+    await applyMigrations(tx);
     await claimInstallation(tx, kind);
   });

@@ -2,14 +2,38 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { SECOND } from '../../../rules/time.js';
+import { StartupError } from '../errors.js';
 
 const POOL_SIZE = 16;
 const TIMEOUT = 10 * SECOND;
+// Frees a connection, and its locks, when the other end has gone silent.
+const STALLED_AFTER = 30 * SECOND;
 const HEARTBEAT = 15 * SECOND;
 const RECONNECT_DELAY = SECOND / 4;
 
-export function openPostgres(connectionString, log) {
+const OLDEST_VERSION = 15;
+
+async function requireUsable(options) {
+  const client = new pg.Client(options);
+  try {
+    await client.connect();
+    const { rows } = await client.query(
+      `SELECT current_setting('server_version_num')::integer / 10000 AS version,
+         current_setting('server_encoding') AS encoding`,
+    );
+    if (rows[0].version < OLDEST_VERSION || rows[0].encoding !== 'UTF8') {
+      throw new Error(`it must be a UTF8 database on PostgreSQL ${OLDEST_VERSION} or later`);
+    }
+  } catch (error) {
+    throw new StartupError(`Cannot use DATABASE_URL: ${error.message || error.code}.`);
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgres(connectionString, log) {
   const options = { connectionString, connectionTimeoutMillis: TIMEOUT, keepAlive: true };
+  await requireUsable(options);
   const closing = new AbortController();
   const pause = (delay, signal) => sleep(delay, null, { signal }).catch(() => {});
   let listening;
@@ -46,7 +70,13 @@ export function openPostgres(connectionString, log) {
   }
 
   return {
-    poolOptions: { ...options, max: POOL_SIZE, idleTimeoutMillis: 0 },
+    poolOptions: {
+      ...options,
+      max: POOL_SIZE,
+      idleTimeoutMillis: 0,
+      query_timeout: STALLED_AFTER,
+      idle_in_transaction_session_timeout: STALLED_AFTER,
+    },
     /** `onListening` runs at each connection: messages sent before it are lost. */
     listen: (channel, { onMessage, onListening }) =>
       new Promise((resolve) => {

@@ -18,6 +18,7 @@ export function answerError(error, request, reply) {
   }
   if (refusal.cause) request.log.warn({ err: refusal.cause }, refusal.message);
   const { statusCode, code, message, details } = refusal;
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   return reply.code(statusCode).send({ error: code, message, ...details });
 }
 
