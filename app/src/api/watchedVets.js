@@ -5,6 +5,7 @@ const LINGER = 5 * SECOND;
 
 const holders = new Map();
 const lapsed = new Set();
+const followers = new Set();
 let listener = null;
 
 function release(vetId) {
@@ -26,6 +27,14 @@ export const watchedVets = {
     if (count === 0) listener?.onWatch(vetId, { missedChanges: lapsed.delete(vetId) });
     return () => (listener ? setTimeout(release, LINGER, vetId) : release(vetId));
   },
+
+  /** Calls `follower` with each vet whose times changed. Returns the function that ends that. */
+  follow(follower) {
+    followers.add(follower);
+    return () => void followers.delete(follower);
+  },
+
+  announce: (vetId) => followers.forEach((follower) => follower(vetId)),
 
   /** There is one socket, so one listener. Returns the function that ends it. */
   listen(callbacks) {

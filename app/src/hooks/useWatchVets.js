@@ -1,9 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { watchedVets } from '../api/watchedVets';
 
-/** While the screen is focused, a change to a vet's free times invalidates their `Slots` tag. */
-export function useWatchVets(vetIds) {
+/**
+ * While the screen is focused, a change to one of these vets' free times invalidates their `Slots`
+ * tag and calls `onChange` with their id. What was missed while away is caught up on return.
+ */
+export function useWatchVets(vetIds, onChange) {
   const key = vetIds.filter(Boolean).join();
   useFocusEffect(
     useCallback(() => {
@@ -11,4 +14,6 @@ export function useWatchVets(vetIds) {
       return () => releases.forEach((release) => release());
     }, [key]),
   );
+
+  useEffect(() => watchedVets.follow((vetId) => vetIds.includes(vetId) && onChange?.(vetId)));
 }

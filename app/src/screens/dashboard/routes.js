@@ -1,5 +1,9 @@
+import { useGetDiaryQuery } from '../../api/appointments';
 import { lazyScreen } from '../../components/lazyScreen';
 import { AUDIENCE } from '../../config/audiences';
+import { isWaiting } from './diaryRows';
+
+const useWaitingCount = () => useGetDiaryQuery().data?.upcoming.filter(isWaiting).length ?? 0;
 
 export default [
   {
@@ -7,7 +11,7 @@ export default [
     path: 'dashboard',
     title: 'Dashboard',
     audiences: [AUDIENCE.vet],
-    tab: { label: 'Dashboard', icon: 'view-dashboard-outline' },
+    tab: { label: 'Dashboard', icon: 'view-dashboard-outline', useBadge: useWaitingCount },
     component: lazyScreen(() => import('./Dashboard')),
   },
 ];

@@ -1,5 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { useListNoticesInfiniteQuery, useMarkNoticesReadMutation } from '../../api/notices';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { NoticeSummary } from '../../components/NoticeSummary';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useFlash } from '../../hooks/useFlash';
+import { useOpenNotice } from '../../hooks/useOpenNotice';
+import { layout } from '../../styles/layout';
+import { colors, space } from '../../styles/theme';
+import { formatTimestamp } from '../../utils/time';
+
+const NO_NOTICES = {
+  icon: 'bell-outline',
+  title: 'No notifications yet',
+  message: 'News about visits and replies to your posts will appear here.',
+};
+
+function NoticeRow({ notice, onPress }) {
+  return (
+    <Card onPress={onPress} style={[layout.row, !notice.read && styles.unread]}>
+      <NoticeSummary notice={notice}>
+        <Text variant="caption" style={styles.sent}>
+          Sent{' '}
+          {formatTimestamp(notice.createdAt).replace(/^(Today|Yesterday)/, (day) =>
+            day.toLowerCase(),
+          )}
+        </Text>
+      </NoticeSummary>
+      {!notice.read && <View role="img" aria-label="Unread" accessible style={styles.dot} />}
+    </Card>
+  );
+}
 
 export default function Notices() {
-  return <Screen title="Notifications" />;
+  const query = useListNoticesInfiniteQuery();
+  const [markRead, { isLoading }] = useMarkNoticesReadMutation();
+  const openNotice = useOpenNotice();
+  const flash = useFlash();
+  const hasUnread = query.currentData?.pages[0].unreadCount > 0;
+
+  return (
+    <Screen
+      title="Notifications"
+      scroll={false}
+      actions={
+        hasUnread && (
+          <Button
+            kind="link"
+            title="Mark all read"
+            busy={isLoading}
+            onPress={() => markRead().unwrap().catch(flash.failure)}
+            style={styles.markAll}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        empty={NO_NOTICES}
+        renderItem={(notice) => <NoticeRow notice={notice} onPress={() => openNotice(notice)} />}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  unread: { backgroundColor: colors.meadow },
+  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary },
+  sent: { marginTop: space.xs },
+  markAll: { marginRight: space.sm },
+});

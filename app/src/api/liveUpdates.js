@@ -1,0 +1,124 @@
+// What the socket's frames mean for the data on screen.
+import { AppState } from 'react-native';
+import { SOCKET_URL } from '../config/server';
+import { selectOnline } from '../store/connection';
+import { selectToken, selectUser } from '../store/session';
+import { api } from './api';
+import { noticesApi } from './notices';
+import { pushService } from './pushService';
+import { keepSocketOpen } from './socket';
+import { watchedVets } from './watchedVets';
+
+const BURST = 200;
+
+const TAG_OF_NOTICE = { verification: 'OwnVetProfile', reply: 'Forum' };
+const NOTICE_TAGS = Object.values(TAG_OF_NOTICE);
+
+/** A vet's visits also decide which pets they may read. */
+const visitTags = (role) => (role === 'vet' ? ['Appointment', 'Pet'] : ['Appointment']);
+
+/** A move also cancels the old time, which is not the news. */
+const deservesPush = (notice) => !(notice.kind === 'cancelled' && notice.visit?.moved);
+
+/** Gathers what is added within one burst, and hands it on together, each item once. */
+function inBursts(handle) {
+  let gathered = [];
+  let timer;
+  function flush() {
+    const items = [...new Set(gathered)];
+    gathered = [];
+    handle(items);
+  }
+  return {
+    add(...items) {
+      if (gathered.length === 0 && items.length > 0) timer = setTimeout(flush, BURST);
+      gathered.push(...items);
+    },
+    stop: () => clearTimeout(timer),
+  };
+}
+
+/** Calls `wake` on foreground and on coming online, when a socket is likely to be dead. */
+function whenBack(store, wake) {
+  let wasOnline = selectOnline(store.getState());
+  const unsubscribe = store.subscribe(() => {
+    const online = selectOnline(store.getState());
+    const cameOnline = online && !wasOnline;
+    wasOnline = online;
+    if (cameOnline) wake();
+  });
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && wake());
+  return () => {
+    unsubscribe();
+    appState.remove();
+  };
+}
+
+/** Opens the app's one socket. Returns the function that closes it. */
+export function startLiveUpdates(store) {
+  const { role } = selectUser(store.getState());
+  const stale = inBursts((tags) => store.dispatch(api.util.invalidateTags(tags)));
+  const arrived = inBursts(receiveNotices);
+  const changedVets = inBursts((ids) => {
+    store.dispatch(api.util.invalidateTags(ids.map((id) => ({ type: 'Slots', id }))));
+    ids.forEach(watchedVets.announce);
+  });
+  const refreshAll = () =>
+    stale.add(...visitTags(role), ...NOTICE_TAGS, 'Notice', 'Slots', 'VetSearch');
+  let running = true;
+
+  async function receiveNotices(ids) {
+    const { readLatestNotices } = noticesApi.endpoints;
+    const { data } = await store.dispatch(readLatestNotices.initiate(undefined, { track: false }));
+    if (!running) return;
+    const notices = data?.items.filter((notice) => ids.includes(notice.id)) ?? [];
+    const allKnown = notices.length === ids.length;
+    stale.add(
+      ...(allKnown ? notices.flatMap(({ kind }) => TAG_OF_NOTICE[kind] ?? []) : NOTICE_TAGS),
+    );
+
+    const news = notices.find(deservesPush);
+    if (news && selectUser(store.getState())?.notificationsOn) pushService.schedule(news);
+  }
+
+  const handlers = {
+    ready() {
+      watchedVets.ids().forEach((targetId) => socket.send({ type: 'watch', targetId }));
+      refreshAll();
+    },
+    resync: refreshAll,
+    appointment_changed: () => stale.add(...visitTags(role)),
+    slots_changed: changedVets.add,
+    notice(id) {
+      stale.add('Notice');
+      arrived.add(id);
+    },
+  };
+
+  const socket = keepSocketOpen({
+    url: SOCKET_URL,
+    getToken: () => selectToken(store.getState()),
+    onFrame: ({ type, targetId }) => handlers[type]?.(targetId),
+    // Asking over HTTP signs out if the sign-in has really ended.
+    onRefused: () => stale.add('Me'),
+  });
+
+  const stops = [
+    watchedVets.listen({
+      onWatch(targetId, { missedChanges }) {
+        socket.send({ type: 'watch', targetId });
+        if (missedChanges) changedVets.add(targetId);
+      },
+      onUnwatch: (targetId) => socket.send({ type: 'unwatch', targetId }),
+    }),
+    whenBack(store, socket.wake),
+    socket.close,
+    stale.stop,
+    arrived.stop,
+    changedVets.stop,
+  ];
+  return () => {
+    running = false;
+    stops.forEach((stop) => stop());
+  };
+}

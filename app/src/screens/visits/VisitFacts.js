@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Text } from '../../components/Text';
+import { VisitStatus } from '../../components/VisitCard';
+import { layout } from '../../styles/layout';
+import { colors, space } from '../../styles/theme';
+import { SPECIES_LOOK } from '../../utils/species';
+import {
+  dateOf,
+  formatDate,
+  formatDay,
+  formatDeviceTime,
+  formatTime,
+  formatZone,
+} from '../../utils/time';
+import { VISIT_TYPE_LOOK } from '../../utils/visits';
+
+function Party({ avatar, name, detail }) {
+  return (
+    <View style={styles.party}>
+      <Avatar name={name} {...avatar} />
+      <View style={layout.fill}>
+        <Text variant="strong" heading={2}>
+          {name}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color={colors.secondary}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+export function WhenCard({ visit, children }) {
+  const type = VISIT_TYPE_LOOK[visit.visitType];
+  const days = new Set([formatDay(visit), formatDate(dateOf(visit))]);
+  const zones = [formatZone(visit.timezone), formatDeviceTime(visit)].filter(Boolean);
+  return (
+    <Card>
+      <View>
+        <View style={styles.day}>
+          <Text variant="strong" color={colors.secondary} style={layout.shrink}>
+            {[...days].join(', ')}
+          </Text>
+          <VisitStatus visit={visit} />
+        </View>
+        <Text variant="display">
+          {formatTime(visit)} to {formatTime({ ...visit, startAt: visit.endAt })}
+        </Text>
+      </View>
+      <View style={styles.details}>
+        <DetailRow icon="earth">{zones.join(' · ')}</DetailRow>
+        <DetailRow icon={type.icon}>{type.label}</DetailRow>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function ClinicCard({ visit: { vet, status } }) {
+  const address = [vet.address, vet.city].filter(Boolean).join(', ');
+  return (
+    <Card>
+      <Party avatar={{ photoId: vet.photoId }} name={vet.fullName} detail={vet.clinicName} />
+      {address ? (
+        <DetailRow icon="map-marker-outline" label="Address">
+          {address}
+        </DetailRow>
+      ) : null}
+      {/* A request has the phone in its "Not confirmed yet" note. */}
+      {vet.phone && status !== 'requested' ? <CallButton phone={vet.phone} /> : null}
+    </Card>
+  );
+}
+
+export function OwnerCard({ visit: { owner } }) {
+  return (
+    <Card>
+      <Party
+        name={owner.displayName}
+        detail={owner.phone ? 'Owner' : 'Owner, no phone number given'}
+      />
+      {owner.phone ? <CallButton phone={owner.phone} /> : null}
+    </Card>
+  );
+}
+
+function HealthDetails({ visit: { pet, status } }) {
+  const navigation = useNavigation();
+  if (!pet.id || status === 'cancelled' || status === 'declined') {
+    return <DetailRow icon="lock-outline">This visit no longer shares health details.</DetailRow>;
+  }
+  return (
+    <Button
+      kind="secondary"
+      small
+      icon="clipboard-pulse-outline"
+      title="Health details"
+      onPress={() => navigation.navigate('PetDetail', { petId: pet.id })}
+    />
+  );
+}
+
+export function PetCard({ visit, role }) {
+  const { name, species } = visit.pet;
+  return (
+    <Card>
+      <Party avatar={{ species }} name={name} detail={SPECIES_LOOK[species].label} />
+      {visit.reason ? (
+        <DetailRow icon="text-box-outline" label="Reason">
+          {visit.reason}
+        </DetailRow>
+      ) : null}
+      {role === 'vet' && <HealthDetails visit={visit} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  party: { ...layout.row, gap: space.gap },
+  day: { ...layout.wrap, justifyContent: 'space-between', rowGap: space.xs },
+  details: { ...layout.wrap, columnGap: space.gap, rowGap: space.xs },
+});
