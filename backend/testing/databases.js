@@ -7,17 +7,20 @@ export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 /** The options of a test that needs concurrent connections or several processes. */
 export const ONLY_ON_POSTGRES = { skip: !POSTGRES_URL && 'needs PostgreSQL' };
 
-async function administer(sql) {
-  const client = new pg.Client(POSTGRES_URL);
+async function administer(serverUrl, sql) {
+  const client = new pg.Client(serverUrl);
   await client.connect();
   await client.query(sql).finally(() => client.end());
 }
 
 /** An empty database on the test server, as `{databaseUrl, drop}`. */
-export async function createPostgresDatabase() {
+export async function createPostgresDatabase(serverUrl = POSTGRES_URL) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`CREATE DATABASE ${name}`);
-  const url = new URL(POSTGRES_URL);
+  await administer(serverUrl, `CREATE DATABASE ${name}`);
+  const url = new URL(serverUrl);
   url.pathname = name;
-  return { databaseUrl: url.href, drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return {
+    databaseUrl: url.href,
+    drop: () => administer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+  };
 }

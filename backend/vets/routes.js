@@ -8,8 +8,9 @@ import {
 import { apply, editProfile } from './edit.js';
 import { readFullProfile, readPublicProfile } from './profiles.js';
 import { listApplications, listReviewed, review, VERDICTS } from './review.js';
+import { searchTimeZones } from './timeZones.js';
 
-export function routes(app, { db, transaction }) {
+export function routes(app, { db, clock, transaction }) {
   const vet = { access: 'vet' };
   const adminList = { config: { access: 'admin' }, schema: { querystring: textSearchSchema } };
 
@@ -26,6 +27,12 @@ export function routes(app, { db, transaction }) {
 
   app.patch('/vets/v1/me', { config: vet, schema: { body: vetChangesSchema } }, ({ user, body }) =>
     transaction((tx) => editProfile(tx, user, body)),
+  );
+
+  app.get(
+    '/vets/v1/time-zones',
+    { config: vet, schema: { querystring: textSearchSchema } },
+    ({ query }) => searchTimeZones(query, clock.now()),
   );
 
   app.get('/vets/v1/applications', adminList, ({ query }) => listApplications(db, query));
