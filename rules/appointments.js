@@ -1,5 +1,6 @@
 import { choice, instant, line, listQuery, paragraph, record, reference } from './fields.js';
 import { MAX_REASON_LENGTH } from './limits.js';
+import { EXPIRED } from './transitions.js';
 
 export const VISIT_TYPES = ['clinic', 'video'];
 export const STATUSES = ['requested', 'confirmed', 'declined', 'cancelled', 'completed', 'no_show'];
@@ -25,7 +26,12 @@ export const bookingSchema = record({
 
 export const confirmSchema = record({ videoLink: videoLink() });
 export const videoLinkSchema = record({ videoLink: videoLink().required('Enter the video link.') });
-export const declineSchema = record({ reason: reason().required('Give the owner a reason.') });
+export const declineSchema = record({
+  reason: reason()
+    // That exact spelling means that the vet never answered.
+    .transform((value) => (value === EXPIRED ? 'Expired' : value))
+    .required('Give the owner a reason.'),
+});
 export const cancelSchema = record({ reason: reason() });
 
 export const visitListSchema = listQuery({

@@ -8,18 +8,27 @@ export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 // Control characters other than tab and line breaks, and lone surrogates, which cannot be stored.
 const UNPRINTABLE = /[^\t\n\r\x20-\x7e\xa0-\ud7ff\ue000-\u{10ffff}]/u;
+// What copying from a contact card or a web page leaves around text: spaces and direction marks.
+const PADDING = /[\s\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/;
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const YEAR_MONTH_DAY = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
 const isPlainObject = (value) => Object.prototype.toString.call(value) === '[object Object]';
 
+function trim(text) {
+  let [start, end] = [0, text.length];
+  while (start < end && PADDING.test(text[start])) start++;
+  while (start < end && PADDING.test(text[end - 1])) end--;
+  return text.slice(start, end);
+}
+
 /** A string field after `tidy`. Blank is null, so `.required()` refuses it. */
 const tidied = (message, tidy = (value) => value) =>
   string()
     .nullable()
     .typeError(message)
-    .transform((value) => (typeof value === 'string' ? tidy(value.trim()) || null : value));
+    .transform((value) => (typeof value === 'string' ? tidy(trim(value)) || null : value));
 
 const passes = (check) => (value) => value == null || check(value);
 
@@ -66,14 +75,14 @@ export const flag = (label) =>
 /** Takes `8,5` as well as `8.5`. Unlike yup's own cast, it never reads `8 5` as 85. */
 export const decimal = (label, min, max, unit = '') => {
   const range = `${label} must be a number from ${min} to ${max}.`;
-  const typedUnit = new RegExp(`\\s*${unit}$`, 'i');
+  const typedUnit = new RegExp(`${unit}$`, 'i');
   return number()
     .nullable()
     .typeError(range)
     .transform((_cast, typed) => {
       if (typeof typed !== 'string')
         return typeof typed === 'number' || typed === null ? typed : NaN;
-      const digits = typed.trim().replace(typedUnit, '');
+      const digits = trim(trim(typed).replace(typedUnit, ''));
       if (digits === '') return null;
       return DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : NaN;
     })
@@ -130,7 +139,10 @@ export const phone = () =>
   line('Phone', 40).test(
     'phone',
     'Enter a phone number, such as +44 117 496 0123.',
-    passes((value) => /^\(?\+?[\d ()./–-]+$/.test(value) && value.replace(/\D/g, '').length >= 5),
+    passes(
+      (value) =>
+        /^\(?\+?[\d ()./\u2010-\u2014-]+$/.test(value) && value.replace(/\D/g, '').length >= 5,
+    ),
   );
 
 /** A list that is refused for its length before any entry is looked at. */
@@ -142,7 +154,7 @@ export const list = (label, entry, max = MAX_LIST_ENTRIES) => {
     .transform((value) => (Array.isArray(value) && value.length > max ? message : value));
 };
 
-const isBlank = (value) => typeof value === 'string' && value.trim() === '';
+const isBlank = (value) => typeof value === 'string' && trim(value) === '';
 
 /** A list of short texts, without the blank ones. */
 export const lines = (label, maxLength = 200) =>

@@ -22,7 +22,7 @@ const notEnded = (visit, now) => now >= epochOf(visit.endAt) && refuse('This vis
 
 const beforeCutoff = (visit, now) =>
   now > epochOf(visit.startAt) - CANCEL_CUTOFF &&
-  refuse(`${MESSAGES.cancelCutoff}: ${visit.vet.phone}`, 'cancel_cutoff');
+  refuse([MESSAGES.cancelCutoff, visit.vet.phone].filter(Boolean).join(': '), 'cancel_cutoff');
 
 const vetListed = (visit) =>
   !visit.vet.listed && refuse('This vet is not listed at the moment, so cannot take new visits.');
@@ -61,6 +61,13 @@ export const hasExpired = (visit) => visit.status === 'declined' && visit.declin
 /** The status to which an action leads. */
 export const statusAfter = (action) => TRANSITIONS.find((row) => row.action === action).to;
 
+/**
+ * Whether an action has already had its effect, as after a double tap. A visit that was moved
+ * lives on at its new time, so cancelling it must not seem to succeed.
+ */
+export const isDone = (action, visit) =>
+  visit.status === statusAfter(action) && !hasExpired(visit) && !visit.movedToId;
+
 const firstRefusal = (row, visit, now) =>
   row.if.reduce((found, guard) => found || guard(visit, now), null) || null;
 
@@ -70,6 +77,7 @@ export function refusalOf(action, visit, party, now) {
     (each) => each.action === action && each.by === party && each.from === visit.status,
   );
   if (row) return firstRefusal(row, visit, epochOf(now));
+  if (visit.movedToId) return refuse('This visit was moved to another time.');
   return refuse(hasExpired(visit) ? REQUEST_EXPIRED : STATUS_SENTENCES[visit.status]);
 }
 

@@ -1,5 +1,5 @@
 // What an owner or a vet does to an existing visit.
-import { hasExpired, statusAfter } from '../../rules/transitions.js';
+import { isDone } from '../../rules/transitions.js';
 import { markTargetRead } from '../notifications/notify.js';
 import { requireAllowed, saveVisit, tellOfChange, transition } from './status.js';
 import { findOwnVisit, presentVisit } from './visits.js';
@@ -15,7 +15,7 @@ async function take(tx, visit, party, action, input) {
   if (action === 'set-video-link') return giveVideoLink(tx, visit, party, input.videoLink);
 
   // A double tap succeeds and tells nobody twice, but a link that came with it is not dropped.
-  if (visit.status === statusAfter(action) && !hasExpired(visit)) {
+  if (isDone(action, visit)) {
     const isNewLink = input.videoLink && input.videoLink !== visit.videoLink;
     return isNewLink && giveVideoLink(tx, visit, party, input.videoLink);
   }

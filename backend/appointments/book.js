@@ -6,6 +6,7 @@ import { loadDiary } from '../availability/diary.js';
 import { bookingWindow, firstFreeStart, overlap } from '../availability/slots.js';
 import { found, invalidField, Refusal } from '../core/errors.js';
 import { hashOf, newId } from '../core/ids.js';
+import { markTargetRead } from '../notifications/notify.js';
 import { lockOwnPet } from '../pets/edit.js';
 import { lockVet } from '../vets/profiles.js';
 import { cancelAsMoved, requireAllowed, tellOfChange } from './status.js';
@@ -32,6 +33,7 @@ async function planMove(tx, owner, { vetId, replacesId }) {
   if (visit.vetId !== vetId)
     throw invalidField('replacesId', 'A visit can move only with its own vet.');
   requireAllowed('move', visit, 'owner', tx.now);
+  await markTargetRead(tx, owner.id, visit.id);
   if (visit.status === 'confirmed') return { standing: visit };
   if (!visit.replaces) return { withdrawn: visit };
 
@@ -111,9 +113,9 @@ async function request(tx, owner, wanted, idempotencyKey) {
 
 /** Books a visit as Requested. Everything is checked here, under the locks, whatever the app saw. */
 export async function book(tx, owner, wanted, idempotencyKey) {
-  await lockOwnPet(tx, owner.id, wanted.petId);
-  const visit =
-    (idempotencyKey && (await bookedBefore(tx, owner, wanted, idempotencyKey))) ||
-    (await request(tx, owner, wanted, idempotencyKey));
-  return presentVisit(visit, owner, tx.now);
+  const pet = await lockOwnPet(tx, owner.id, wanted.petId);
+  const earlier = idempotencyKey && (await bookedBefore(tx, owner, wanted, idempotencyKey));
+  if (earlier) return presentVisit(earlier, owner, tx.now);
+  found(pet, 'pet');
+  return presentVisit(await request(tx, owner, wanted, idempotencyKey), owner, tx.now);
 }

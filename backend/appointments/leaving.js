@@ -30,11 +30,20 @@ export async function withdrawFromVisits(tx, user) {
 }
 
 /** Removes all that either party typed. The purge then cuts the ties to the account itself. */
-export const anonymiseVisits = (tx, userId) =>
-  tx.query(
+export async function anonymiseVisits(tx, userId) {
+  // A vet may be marking one of these visits, and about to tell an account that will be gone.
+  await tx.query(
+    `SELECT FROM vets WHERE id IN (
+       SELECT vet_id FROM appointments WHERE owner_id = $1
+       UNION SELECT id FROM vets WHERE user_id = $1)
+     ORDER BY id FOR NO KEY UPDATE`,
+    [userId],
+  );
+  await tx.query(
     `UPDATE appointments SET reason = '', cancel_reason = NULL, video_link = NULL,
        decline_reason = CASE WHEN decline_reason = $2 THEN decline_reason END,
        idempotency_key = NULL, request_hash = NULL
      WHERE owner_id = $1 OR vet_id = (SELECT id FROM vets WHERE user_id = $1)`,
     [userId, EXPIRED],
   );
+}

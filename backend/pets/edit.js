@@ -6,15 +6,13 @@ import { lockActiveAccount } from '../users/accounts.js';
 import { presentPet } from './records.js';
 
 /** Locks the owner and then the pet, so that a booking and a deletion cannot pass each other. */
-export async function lockOwnPet(tx, ownerId, id) {
-  const pet = await tx.one(
+export const lockOwnPet = (tx, ownerId, id) =>
+  tx.one(
     `SELECT pets.id FROM users JOIN pets ON pets.owner_id = users.id
      WHERE users.id = $1 AND deletion_requested_at IS NULL AND pets.id = $2 AND NOT deleted
      FOR NO KEY UPDATE OF users, pets`,
     [ownerId, idOrNull(id)],
   );
-  found(pet, 'pet');
-}
 
 async function columnsFor(tx, owner, { utcOffsetMinutes, ...details }) {
   await requireOwnPhoto(tx, owner, { id: details.photoId, purpose: 'pet', field: 'photoId' });
@@ -35,12 +33,12 @@ export async function addPet(tx, owner, details) {
 }
 
 export async function changePet(tx, owner, id, changes) {
-  await lockOwnPet(tx, owner.id, id);
+  found(await lockOwnPet(tx, owner.id, id), 'pet');
   return presentPet(await tx.update('pets', id, await columnsFor(tx, owner, changes)));
 }
 
 export async function deletePet(tx, owner, id) {
-  await lockOwnPet(tx, owner.id, id);
+  found(await lockOwnPet(tx, owner.id, id), 'pet');
   const upcoming = await tx.one(
     `SELECT FROM appointments
      WHERE pet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2 LIMIT 1`,
