@@ -1,0 +1,215 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { MINUTE } from '../../rules/time.js';
+import { refused } from '../testing/client.js';
+import { book, freeStarts, hoursOn, newAdmin, newOwner, newVet } from '../testing/people.js';
+import { startTestServer } from '../testing/server.js';
+import { act, ALL_HOURS, everyItem, newAllHoursVet, newScene } from '../testing/visits.js';
+import { noticesOf, outcomeOf, reread, tally } from '../testing/visits.js';
+
+const server = await startTestServer();
+
+const withKey = (key) => ({ 'idempotency-key': key });
+
+test('a booking is created as Requested, holds its slot and tells the vet', async () => {
+  const owner = await newOwner(server.url, { pet: { conditions: ['Diabetes'] } });
+  const vet = await newVet(server.url, { timezone: 'America/New_York' });
+  const { status, body: visit } = await owner.attempt('POST', '/appointments/v1', {
+    vetId: vet.id,
+    petId: owner.pet.id,
+    startAt: '2027-02-01T09:00:00-05:00',
+    visitType: 'video',
+    reason: ' Limping ',
+    status: 'confirmed',
+    ownerId: randomUUID(),
+    endAt: '2027-02-02T00:00:00Z',
+    videoLink: 'https://example.test/call',
+  });
+  assert.equal(status, 201);
+  assert.deepEqual(visit, {
+    ...visit,
+    vetId: vet.id,
+    ownerId: owner.user.id,
+    petId: owner.pet.id,
+    pet: { id: owner.pet.id, name: 'Biscuit', species: 'dog' },
+    startAt: '2027-02-01T14:00:00.000Z',
+    endAt: '2027-02-01T14:30:00.000Z',
+    timezone: 'America/New_York',
+    utcOffsetMinutes: -300,
+    visitType: 'video',
+    reason: 'Limping',
+    status: 'requested',
+    declineReason: null,
+    videoLink: null,
+    reminderSentAt: null,
+    createdAt: server.now().toISOString(),
+    updatedAt: server.now().toISOString(),
+    actions: ['cancel', 'move'],
+  });
+  assert.deepEqual(await reread(owner, visit), visit);
+  assert.deepEqual(await reread(vet, visit), { ...visit, actions: ['confirm', 'decline'] });
+  assert.ok(!(await freeStarts(owner, vet)).includes(visit.startAt));
+  assert.deepEqual(await noticesOf(vet, visit), ['booking_requested']);
+  assert.deepEqual(await noticesOf(owner, visit), []);
+});
+
+test('of two owners who book one slot at once, one is told that it was just taken', async () => {
+  const { owner, vet, at } = await newScene(server);
+  const rival = await newOwner(server.url);
+  const calls = [owner, rival].map((each) => book(each, vet, { startAt: at(5) }));
+  assert.deepEqual(tally(await Promise.all(calls.map(outcomeOf))), { ok: 1, slot_taken: 1 });
+  const { message } = await refused(book(rival, vet, { startAt: at(5) }), 409, 'slot_taken');
+  assert.equal(message, 'That slot was just taken');
+});
+
+test('a visit holds every slot that it overlaps, after the slot length changes', async () => {
+  const { owner, vet, at } = await newScene(server);
+  const long = await book(owner, vet, { startAt: at(5) });
+  await vet.put('/availability/v1/me', { ...ALL_HOURS, slotMinutes: 15 });
+  await refused(book(owner, vet, { startAt: at(5.75) }), 409, 'slot_taken');
+  const short = await book(owner, vet, { startAt: at(6.25) });
+  await vet.put('/availability/v1/me', ALL_HOURS);
+  await refused(book(owner, vet, { startAt: at(6) }), 409, 'slot_taken');
+  assert.deepEqual([long.endAt, short.endAt], [at(6), at(6.5)]);
+});
+
+test('the window runs from exactly 1 hour to exactly 14 days ahead', async () => {
+  const { owner, vet, at, goTo } = await newScene(server);
+  const unavailable = (hours) =>
+    refused(book(owner, vet, { startAt: at(hours) }), 409, 'slot_unavailable');
+  for (const hours of [-24, 0, 337]) await unavailable(hours);
+  const visits = [];
+  for (const hours of [1, 336]) visits.push(await book(owner, vet, { startAt: at(hours) }));
+  await act(owner, 'cancel', visits[0]);
+
+  await goTo(at(0), 1);
+  await unavailable(1);
+  await goTo(at(1), -1);
+  await unavailable(337);
+  await goTo(at(1));
+  assert.equal((await book(owner, vet, { startAt: at(337) })).startAt, at(337));
+});
+
+test('a time that is not a slot is unavailable', async () => {
+  const owner = await newOwner(server.url);
+  const vet = await newVet(server.url, {
+    availability: {
+      rules: hoursOn([1, 2, 3], 9, 11.25),
+      blockedDates: ['2027-02-02'],
+      timeOff: [{ date: '2027-02-03', startMinute: 555, endMinute: 560 }],
+    },
+  });
+  const times = {
+    'off the grid': '2027-02-01T09:10:00Z',
+    'a millisecond off': '2027-02-01T09:00:00.001Z',
+    'before opening': '2027-02-01T08:30:00Z',
+    'running past closing': '2027-02-01T11:00:00Z',
+    'on a blocked date': '2027-02-02T09:00:00Z',
+    'in time off': '2027-02-03T09:00:00Z',
+    'on a closed day': '2027-02-04T09:00:00Z',
+    'centuries ahead': '2999-02-04T09:00:00Z',
+  };
+  for (const [what, startAt] of Object.entries(times)) {
+    assert.equal(await outcomeOf(book(owner, vet, { startAt })), 'slot_unavailable', what);
+  }
+});
+
+test('an owner holds at most 3 open requests with one vet', async () => {
+  const { owner, vet, at } = await newScene(server);
+  const open = [];
+  for (const hours of [3, 4, 5]) open.push(await book(owner, vet, { startAt: at(hours) }));
+  await refused(book(owner, vet, { startAt: at(6) }), 409, 'open_request_limit');
+  await book(owner, await newAllHoursVet(server.url), { startAt: at(6) });
+  await book(await newOwner(server.url), vet, { startAt: at(6) });
+
+  await act(vet, 'confirm', open[0]);
+  await act(vet, 'decline', open[1], { reason: 'Away' });
+  await act(owner, 'cancel', open[2]);
+  for (const hours of [4, 5, 7]) await book(owner, vet, { startAt: at(hours) });
+  await refused(book(owner, vet, { startAt: at(8) }), 409, 'open_request_limit');
+});
+
+test('a repeated Idempotency-Key gives the first visit, whatever has happened since', async () => {
+  const { owner, vet, at } = await newScene(server);
+  const booking = { vetId: vet.id, petId: owner.pet.id, startAt: at(5), visitType: 'clinic' };
+  const retry = () =>
+    owner.attempt('POST', '/appointments/v1', { ...booking, reason: 'Cough' }, withKey('a'));
+  const first = await retry();
+  const second = await retry();
+  assert.deepEqual([second.status, second.body], [201, first.body]);
+  assert.deepEqual(await noticesOf(vet, first.body), ['booking_requested']);
+
+  await act(owner, 'cancel', first.body);
+  await owner.delete(`/pets/v1/${owner.pet.id}`);
+  const { status, body } = await retry();
+  assert.deepEqual([status, body.id, body.status], [201, first.body.id, 'cancelled']);
+});
+
+test("a key belongs to one owner and one body, and a refusal doesn't use it up", async () => {
+  const { owner, vet, at } = await newScene(server);
+  const other = await newOwner(server.url);
+  await book(other, vet, { startAt: at(5) }, withKey('a'));
+  await refused(book(owner, vet, { startAt: at(5) }, withKey('a')), 409, 'slot_taken');
+  const visit = await book(owner, vet, { startAt: at(6) }, withKey('a'));
+  assert.equal(visit.ownerId, owner.user.id);
+
+  for (const change of [{ startAt: at(7) }, { reason: 'Other' }, { visitType: 'video' }]) {
+    await refused(book(owner, vet, { startAt: at(6), ...change }, withKey('a')), 400, 'invalid');
+  }
+  await refused(book(owner, vet, { startAt: at(7) }, withKey('k'.repeat(256))), 400, 'invalid');
+  assert.equal((await everyItem(owner, '/appointments/v1')).length, 1);
+});
+
+test("booking needs a sign-in from the last 15 minutes, and a vet's Confirm does not", async () => {
+  const { owner, vet, at } = await newScene(server);
+  await server.advance(15 * MINUTE);
+  const visit = await book(owner, vet, { startAt: at(5) });
+  await server.advance(1);
+  await refused(book(owner, vet, { startAt: at(6) }), 401, 'reauth_required');
+  assert.equal((await act(vet, 'confirm', visit)).status, 'confirmed');
+  await owner.reauthenticate();
+  await book(owner, vet, { startAt: at(6) });
+});
+
+test("somebody else's pet, a deleted pet and an unlisted vet are not found", async () => {
+  const { owner, vet, at } = await newScene(server);
+  const deleted = await owner.post('/pets/v1', { name: 'Gone', species: 'cat' });
+  await owner.delete(`/pets/v1/${deleted.id}`);
+  const pending = await newAllHoursVet(server.url, { approved: false });
+  const attempts = [
+    ...[(await newOwner(server.url)).pet.id, deleted.id, 'nonsense'].map((petId) => ({ petId })),
+    ...[pending.id, vet.user.id, 'nonsense'].map((vetId) => ({ vetId })),
+    { replacesId: 'nonsense' },
+  ];
+  for (const details of attempts) {
+    await refused(book(owner, vet, { startAt: at(5), ...details }), 404, 'not_found');
+  }
+  await (await newAdmin(server.url)).post(`/vets/v1/${vet.id}/suspend`);
+  await refused(book(owner, vet, { startAt: at(5) }), 404, 'not_found');
+});
+
+test('a species that the vet does not list, or a pet booked elsewhere, is no refusal', async () => {
+  const { owner, vet, at } = await newScene(server);
+  const birdVet = await newAllHoursVet(server.url, { speciesTreated: ['bird'] });
+  await book(owner, vet, { startAt: at(5) });
+  assert.equal((await book(owner, birdVet, { startAt: at(5) })).status, 'requested');
+});
+
+test('each faulty field gets its own message, and a reason may be 500 characters', async () => {
+  const { owner, vet, at } = await newScene(server);
+  const faulty = { startAt: '2027-02-01 09:00', visitType: 'home', reason: 'x'.repeat(501) };
+  const { fields } = await refused(book(owner, vet, faulty), 400, 'invalid');
+  assert.deepEqual(Object.keys(fields).sort(), ['reason', 'startAt', 'visitType']);
+  const reason = '🐕'.repeat(500);
+  assert.equal((await book(owner, vet, { startAt: at(5), reason })).reason, reason);
+});
+
+test('the database itself refuses overlapping visits', async () => {
+  const { owner, vet, at } = await newScene(server);
+  await book(owner, vet, { startAt: at(5) });
+  const { id } = await book(owner, vet, { startAt: at(6) });
+  await assert.rejects(server.db.update('appointments', id, { startAt: at(5.5) }), {
+    constraint: 'no_double_booking',
+  });
+});
