@@ -1,6 +1,5 @@
 import { lazyScreen } from '../../components/lazyScreen';
 import { AUDIENCE } from '../../config/audiences';
-import VetSearch from './VetSearch';
 
 export default [
   {
@@ -9,7 +8,7 @@ export default [
     title: 'Find a vet',
     audiences: [AUDIENCE.owner],
     tab: { label: 'Find a vet', icon: 'magnify' },
-    component: VetSearch,
+    component: lazyScreen(() => import('./VetSearch')),
   },
   {
     name: 'VetProfile',

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { MAX_REASON_LENGTH } from '../../../../rules/limits.js';
+import { Chip } from '../../components/Chip';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { TextField } from '../../components/form/TextField';
+import { useField } from '../../components/form/useField';
+import { layout } from '../../styles/layout';
+
+const QUICK_REASONS = ['Check-up', 'Vaccination', 'Unwell'];
+const LEADING_REASON = new RegExp(`^(${QUICK_REASONS.join('|')})(?:[.,:]\\s*|\\s*$)`);
+
+export const isQuickReason = (reason) => QUICK_REASONS.includes(reason);
+
+export function ReasonField({ form }) {
+  const { value, onChange } = useField(form, 'reason');
+  const chosen = value.match(LEADING_REASON)?.[1];
+  // A quick choice goes in front of the owner's own words, never over them.
+  const ownWords = value.replace(LEADING_REASON, '').trim();
+  const choose = (reason) => onChange(ownWords ? `${reason}: ${ownWords}` : reason);
+
+  return (
+    <FieldFrame label="Reason">
+      <View role="radiogroup" aria-label="Common reasons" style={layout.wrap}>
+        {QUICK_REASONS.map((reason) => (
+          <Chip
+            key={reason}
+            role="radio"
+            title={reason}
+            selected={reason === chosen}
+            onPress={() => choose(reason)}
+          />
+        ))}
+      </View>
+      <TextField
+        form={form}
+        name="reason"
+        aria-label="Reason"
+        placeholder="What should the vet know?"
+        limit={MAX_REASON_LENGTH}
+        multiline
+        style={{ minHeight: 72, marginTop: 2 }}
+      />
+    </FieldFrame>
+  );
+}

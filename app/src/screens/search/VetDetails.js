@@ -1,0 +1,48 @@
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Text } from '../../components/Text';
+import { listSpecies } from '../../utils/species';
+import { addressOf } from '../../utils/vets';
+
+function Facts({ title, intro, facts }) {
+  return (
+    <Card>
+      <Text variant="strong" heading={2}>
+        {title}
+      </Text>
+      {intro ? <Text>{intro}</Text> : null}
+      {facts
+        .filter(({ text }) => text)
+        .map(({ text, ...row }) => (
+          <DetailRow key={row.label} {...row}>
+            {text}
+          </DetailRow>
+        ))}
+    </Card>
+  );
+}
+
+export function VetDetails({ vet }) {
+  return (
+    <>
+      <Facts
+        title="About"
+        intro={vet.bio}
+        facts={[
+          { icon: 'paw', label: 'Treats', text: listSpecies(vet.speciesTreated) },
+          { icon: 'school-outline', label: 'Qualifications', text: vet.qualifications.join('\n') },
+          { icon: 'star-outline', label: 'Specialties', text: vet.specialties.join(', ') },
+          { icon: 'stethoscope', label: 'Services', text: vet.services.join(', ') },
+          { icon: 'cash', label: 'Fees', text: vet.feeNote },
+        ]}
+      />
+      <Facts
+        title={vet.clinicName}
+        facts={[
+          { icon: 'map-marker-outline', label: 'Address', text: addressOf(vet) },
+          { icon: 'phone-outline', label: 'Phone', text: vet.phone },
+        ]}
+      />
+    </>
+  );
+}
