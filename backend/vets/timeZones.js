@@ -14,6 +14,9 @@ const RENAMED = {
   'Europe/Kiev': 'Europe/Kyiv',
 };
 
+// What people mean by a name that dozens of zones share, such as "Eastern Time".
+const BEST_KNOWN = ['America/New_York', 'America/Chicago', 'America/Denver', 'America/Los_Angeles'];
+
 const plain = (text) => fold(text.replace(/[_/]/g, ' '));
 
 const nameOf = (timeZone, timeZoneName, now) =>
@@ -34,8 +37,11 @@ function describe(listedAs, now) {
   };
 }
 
-const closeness = ({ place, words }, text) =>
-  Number(place === text) + Number(words.includes(text)) * 2 + Number(place.startsWith(text));
+function closeness({ timezone, place, words }, text) {
+  const isWholeWord = words.includes(text);
+  const signs = [isWholeWord, isWholeWord, place.startsWith(text), BEST_KNOWN.includes(timezone)];
+  return signs.filter(Boolean).length;
+}
 
 let zones;
 

@@ -16,6 +16,8 @@ test('a zone is found by its city or country, however that is typed', () => {
     india: 'Asia/Kolkata',
     calcutta: 'Asia/Kolkata',
     kyiv: 'Europe/Kyiv',
+    eastern: 'America/New_York',
+    'Pacific Time': 'America/Los_Angeles',
   };
   for (const [q, timezone] of Object.entries(expected)) {
     assert.equal(search(q)[0]?.timezone, timezone, q);

@@ -1,0 +1,150 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NO_CONNECTION, page, refuse, renderApp, renderScreen, VET } from '../../testing/render';
+import { ownProfile, savedSchedule } from '../../testing/vetAccount';
+import VetOnboarding from './VetOnboarding';
+import VetPending from './VetPending';
+import VetProfileEditor from './VetProfileEditor';
+
+jest.mock('../../utils/preparePhoto', () => ({ preparePhoto: async () => 'photo' }));
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const VERIFIED = ownProfile({ verification: 'verified', wasVerified: true });
+
+/** A server that keeps the one profile it is given or sent. */
+function accountOf(initial) {
+  let profile = initial;
+  return {
+    user: VET,
+    routes: {
+      'GET /vets/v1/me': () => profile ?? refuse(404, 'not_found', 'No profile.'),
+      'POST /vets/v1/me': ({ body }) => (profile = ownProfile(body)),
+      'PATCH /vets/v1/me': ({ body }) => (profile = { ...profile, ...body }),
+      'POST /files/v1': { id: 'licence-2' },
+      'GET /availability/v1/me': savedSchedule(),
+      'GET /vets/v1/time-zones': ({ params }) =>
+        page(params.q === 'india' ? [{ timezone: 'Asia/Kolkata', utcOffsetMinutes: 330 }] : []),
+    },
+  };
+}
+
+const bodies = (server, route) => server.sent(route).map(({ body }) => body);
+
+describe('applying', () => {
+  test('a new vet applies in the zone of their device, then waits', async () => {
+    const { server } = await renderApp(accountOf(null));
+    await type('Licence number', ' RC-1234 ');
+    await type('Issuing body', 'Fictional College');
+    await press('Choose photo');
+    await screen.findByText('Photo attached.');
+    await type('Clinic', 'Harbourside Vets');
+    await type('Address', '1 Quay Street');
+    await type('Phone', '0117 496 0123');
+    await press('Cat', 'checkbox');
+    await type('Specialties', 'Dentistry');
+    await press('Submit application');
+
+    await screen.findByText("We're checking your licence");
+    expect(bodies(server, 'POST /vets/v1/me')).toEqual([
+      expect.objectContaining({
+        fullName: VET.displayName,
+        licenseNumber: 'RC-1234',
+        licenseDocId: 'licence-2',
+        timezone: 'Europe/London',
+        speciesTreated: ['cat'],
+        specialties: ['Dentistry'],
+      }),
+    ]);
+  });
+
+  test('what is missing is said at its field, and nothing is sent', async () => {
+    const { server } = await renderScreen(VetOnboarding, accountOf(null));
+    await type('Phone', 'ask at the desk');
+    await press('Submit application');
+
+    await screen.findByText('Add a photo of your licence.');
+    expect(screen.getByText('Choose at least one species that you treat.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Enter a phone number/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('ask at the desk');
+    expect(server.sent('POST /vets/v1/me')).toEqual([]);
+  });
+
+  test('a rejected vet reads the note and applies again with their details kept', async () => {
+    const rejected = ownProfile({ verification: 'rejected', reviewNote: 'The number is wrong.' });
+    const { server } = await renderApp(accountOf(rejected));
+    await screen.findByText('The number is wrong.');
+    await press('Apply again');
+    await type('Licence number', 'RC-9999');
+    await press('Submit application');
+
+    await screen.findByText("We're checking your licence");
+    expect(bodies(server, 'POST /vets/v1/me')[0]).toMatchObject({
+      licenseNumber: 'RC-9999',
+      licenseDocId: 'licence-1',
+      clinicName: 'Harbourside Vets',
+      yearsPractice: 12,
+    });
+  });
+
+  test('a pending vet is led to set their hours meanwhile', async () => {
+    const { navigated } = await renderScreen(VetPending, accountOf(ownProfile()));
+    await press(/Set your hours/);
+    expect(navigated).toEqual([{ name: 'Availability' }]);
+  });
+});
+
+describe('the profile', () => {
+  test('only what changed is sent, without a warning', async () => {
+    const { server } = await renderScreen(VetProfileEditor, accountOf(VERIFIED));
+    await type('Fee note', 'From £48');
+    await type('Full name', ' Dr Amara  Okoye ');
+    await press('Time zone');
+    await type('Search time zones', 'india');
+    await press(/Kolkata time/);
+    await press('Save changes');
+
+    await waitFor(() => expect(screen.queryByText('Save changes')).toBeNull());
+    expect(bodies(server, 'PATCH /vets/v1/me')).toEqual([
+      { feeNote: 'From £48', timezone: 'Asia/Kolkata' },
+    ]);
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Dr Amara Okoye');
+  });
+
+  test('a new licence is sent only after the warning is accepted', async () => {
+    const { server } = await renderScreen(VetProfileEditor, accountOf(VERIFIED));
+    await type('Licence number', 'RC-9999');
+    await press('Save changes');
+    await screen.findByText(/your profile goes back to Pending/);
+    await press('Keep editing');
+    await screen.findByText(/Nothing is saved yet/);
+    expect(server.sent('PATCH /vets/v1/me')).toEqual([]);
+
+    await press('Save changes');
+    await press('Save and send');
+    await waitFor(() => expect(screen.queryByText('Save changes')).toBeNull());
+    expect(bodies(server, 'PATCH /vets/v1/me')).toEqual([{ licenseNumber: 'RC-9999' }]);
+  });
+
+  test('a failed save keeps the text, and Undo brings back the saved one', async () => {
+    const { server } = await renderScreen(VetProfileEditor, accountOf(VERIFIED));
+    server.routes['PATCH /vets/v1/me'] = NO_CONNECTION;
+    await type('Clinic', 'Dockside Vets');
+    await press('Save changes');
+    await screen.findByText(/couldn't reach the server/);
+    expect(screen.getByLabelText('Clinic')).toHaveDisplayValue('Dockside Vets');
+
+    await press('Undo');
+    await press('Undo changes');
+    await screen.findByDisplayValue('Harbourside Vets');
+  });
+
+  test('a suspended vet can read their licence but not change it', async () => {
+    await renderScreen(VetProfileEditor, accountOf({ ...VERIFIED, verification: 'suspended' }));
+    await screen.findByText('RC-1234');
+    expect(screen.queryByLabelText('Licence number')).toBeNull();
+  });
+});

@@ -1,0 +1,37 @@
+/** A vet's own profile, which is also what administrators see. */
+export const ownProfile = (changes) => ({
+  id: 'vet-1',
+  fullName: 'Dr Amara Okoye',
+  clinicName: 'Harbourside Vets',
+  city: 'Bristol',
+  address: '1 Quay Street',
+  phone: '0117 496 0123',
+  timezone: 'Europe/London',
+  bio: null,
+  qualifications: [],
+  yearsPractice: 12,
+  speciesTreated: ['dog'],
+  specialties: [],
+  services: [],
+  feeNote: null,
+  photoId: null,
+  slotMinutes: 30,
+  verification: 'pending',
+  licenseNumber: 'RC-1234',
+  issuingBody: 'Fictional College',
+  licenseDocId: 'licence-1',
+  reviewNote: null,
+  wasVerified: false,
+  applicationNumber: 7,
+  ...changes,
+});
+
+export const savedSchedule = (changes) => ({
+  slotMinutes: 30,
+  rules: [],
+  blockedDates: [],
+  timeOff: [],
+  timezone: 'Europe/London',
+  visitsOutsideHours: [],
+  ...changes,
+});
