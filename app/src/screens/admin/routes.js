@@ -1,5 +1,8 @@
+import { POLL_QUEUE, useCountApplicationsQuery } from '../../api/adminVets';
 import { lazyScreen } from '../../components/lazyScreen';
 import { AUDIENCE } from '../../config/audiences';
+
+const useWaitingCount = () => useCountApplicationsQuery(undefined, POLL_QUEUE).data;
 
 export default [
   {
@@ -7,7 +10,7 @@ export default [
     path: 'admin/applications',
     title: 'Applications',
     audiences: [AUDIENCE.admin],
-    tab: { label: 'Applications', icon: 'clipboard-check-outline' },
+    tab: { label: 'Applications', icon: 'clipboard-check-outline', useBadge: useWaitingCount },
     component: lazyScreen(() => import('./Applications')),
   },
   {
@@ -17,5 +20,12 @@ export default [
     audiences: [AUDIENCE.admin],
     tab: { label: 'Vets', icon: 'stethoscope' },
     component: lazyScreen(() => import('./AdminVets')),
+  },
+  {
+    name: 'LicenceDocument',
+    path: 'admin/licences/:fileId',
+    title: 'Licence',
+    audiences: [AUDIENCE.admin],
+    component: lazyScreen(() => import('./LicenceDocument')),
   },
 ];

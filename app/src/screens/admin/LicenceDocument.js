@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { layout } from '../../styles/layout';
+import { LicenceImage } from './LicenceImage';
+
+const MOST_ZOOM = 4;
+
+/** A licence across the whole screen, with zoom for its small print. */
+export default function LicenceDocument({ route }) {
+  const window = useWindowDimensions();
+  const [frame, setFrame] = useState(window);
+  const [zoom, setZoom] = useState(1);
+
+  const actions = (
+    <>
+      <IconButton
+        icon="magnify-minus-outline"
+        label="Zoom out"
+        disabled={zoom === 1}
+        onPress={() => setZoom(zoom - 1)}
+      />
+      <IconButton
+        icon="magnify-plus-outline"
+        label="Zoom in"
+        disabled={zoom === MOST_ZOOM}
+        onPress={() => setZoom(zoom + 1)}
+      />
+    </>
+  );
+  return (
+    <Screen title="Licence" actions={actions} scroll={false} wide>
+      <View style={layout.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        <ScrollView>
+          <ScrollView horizontal>
+            <View style={{ width: frame.width * zoom, height: frame.height * zoom }}>
+              <LicenceImage fileId={route.params.fileId} style={layout.fill} />
+            </View>
+          </ScrollView>
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
