@@ -1,1 +1,4 @@
-export default {};
+import { routes } from './routes.js';
+import { installStarterArticles } from './starterArticles.js';
+
+export default { routes, prepare: installStarterArticles };

@@ -1,0 +1,51 @@
+/** Wording that makes a danger word harmless, in the notation of phrases.js. */
+
+/** Removed before anything else is looked for. */
+export const HARMLESS_PHRASES = `choke/choking chain*/collar*/hazard*/risk*,
+  blood test*/work/panel*/sample*/draw*/result*/type/donor*/count, blood pressure check*,
+  chocolate lab*/brown/colour*/color*/coat*/point/poodle/spaniel/cockapoo/doodle/dachshund,
+  named/called/name/naming lily/cocoa/brownie/fudge/coffee/ivy/whiskey/whisky/raisin/snickers/tulip,
+  coffee table/shop, ear cleaner, vacuum/enzyme/enzymatic cleaner, safe cleaner, hot spot*/dog/dogs,
+  in/on/into heat, heat cycle*/lamp/pad/mat, burn/burned/burnt off/out/energy/calories, razor burn,
+  well/loose/tight/properly/badly fitting, fitting a/the/his/her/into/in, fit/fits of, hissy fit,
+  toilet/house/potty broken, bad/stinky/smelly/fishy breath, breath smell*/stink*,
+  floppy ear*/eared, white teeth/hair*/fur/coat/paws, stuck on one, weak/sensitive stomach/tummy,
+  fell/fallen in love, fell asleep, tooth/teeth/fur/hair fell, stuck in ... teeth/fur/coat,
+  reverse sneez*, bloat surgery, pain meds/relief/medic*, flop/flops/flopped on/over,
+  on the/a/his/her lead, dying to, ran/run over to, drowning in,
+  swallowed ... fine/kibble/apple/carrot/treat/cheese/food/fly/grass,
+  NOT eat/eating/touch/want
+    ... new/enough/brand/flavor/flavour/kale/carrot*/vegetables/veggies/kibble,
+  shaking/shakes his/her/its head, head shaking, nose/whiskers/tail/ears twitch*, foam bed/mattress,
+  twitch*/paddling/jerking/CRYING/SHAKING ... sleep*/asleep/dream*, paddling pool, pine needle*,
+  passed out ... couch/sofa/lap/bed/asleep, cant/wont/not walk ... leash/lead/harness/nicely,
+  cant stand the/being/it/having/when/other/my/baths/water, emergency kit/fund/contact/plan/number,
+  attacked by fleas/mosquito*, bitten by ... flea*/mosquito*/tick*, car sick*,
+  cpr class*/course*/training, hard food/kibble/time with, drooling ... car/treat*/purr*,
+  trouble/struggl* ... peeing outside/inside`;
+
+/** A sign that follows one of these in its clause is a general question, not a report. */
+export const SUPPOSING = `prevent*, avoid*, protect*, in case, risk/risks/chance/danger of/for,
+  prone to, what/which/early/warning/common/the signs/symptoms, what are,
+  what/list ... foods/plants/flowers/things, what is/causes, whats the, which,
+  how common/likely/often/dangerous, learn*, curious, prepare*, read/heard that/about, is it true,
+  myth, ever, if ... gets/eats/has/have/chokes/swallows/starts/goes/were,
+  how do/can/would i/you know/tell/spot/recogni*, stop/keep/stopping/keeping ... from,
+  so he/she/it/they/that ... NOT, dont want, make sure, train*, teach*,
+  can/do/are/could/should/will dogs/cats/rabbits/birds/parrots/puppies/kittens/bunnies/budgies/guinea/hamsters,
+  can/could/does a, can/could my ... have/eat, how to tell/know/spot/recogni*,
+  can/should/could i give/feed/use/offer/put, safe to/for, ok/okay to, best, recommend*`;
+
+/** A sign close to one of these is over. */
+export const LONG_AGO = `last year/month/summer/winter/spring/autumn/fall/christmas,
+  year/years/month/months/weeks ago, as a puppy/kitten/pup, used to, history of, in the past,
+  recovered, recovering, recovery, healed, survived, previous*, my old/last/late dog/cat,
+  since birth`;
+
+/** These end the reach of SUPPOSING and LONG_AGO: what follows is happening. */
+export const HAPPENING = `now, just, today, tonight, again, but, because, cause, currently, help,
+  this morning/evening, SUDDENLY, hes, shes, he/she is/has/ate/keeps/cant/wont, mine`;
+
+/** Words that may stand between a NOT and the sign it denies: "has not actually been sick". */
+export const FILLERS = `been, be, being, any, really, actually, even, seem, seems, to, have, had,
+  signs of, sign of, in, a, very, look, looks, acting`;

@@ -1,0 +1,16 @@
+import { ACCIDENTS } from './accidents.js';
+import { ILLNESSES } from './illnesses.js';
+
+/** These open a reply with the emergency line whatever surrounds them. */
+export const EMERGENCY_WORDS = [
+  { topic: 'cpr', when: 'not/isnt/stopped/stops/arent breathing, no longer breathing' },
+  { topic: 'seizures', when: 'seizure*' },
+  { topic: 'poisoning', when: 'poison*' },
+  { topic: 'bleeding', when: 'bleed*, bled' },
+];
+
+/**
+ * Signs in the notation of phrases.js. The first that matches names the guide topic, so causes come
+ * before their symptoms. `only` and `except` limit a sign by species.
+ */
+export const DANGER_SIGNS = [...ACCIDENTS, ...ILLNESSES];

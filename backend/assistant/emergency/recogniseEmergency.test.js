@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { SPECIES } from '../../../rules/pets.js';
+import STARTERS from '../../guide/starterArticles.json' with { type: 'json' };
+import development from '../testing/developmentQuestions.json' with { type: 'json' };
+import fresh from '../testing/freshQuestions.json' with { type: 'json' };
+import sample from '../testing/sampleQuestions.json' with { type: 'json' };
+import { CLUES } from './clues.js';
+import { DANGER_SIGNS, EMERGENCY_WORDS } from './dangerSigns.js';
+import { recogniseEmergency } from './recogniseEmergency.js';
+
+const isWrong = ({ text, species, emergency }) =>
+  Boolean(recogniseEmergency(text, species)) !== emergency;
+
+test('every sample question is judged rightly, with and without a chosen pet', () => {
+  assert.deepEqual(sample.filter(isWrong), []);
+  assert.deepEqual(sample.map(({ species, ...question }) => question).filter(isWrong), []);
+});
+
+for (const [name, questions] of Object.entries({ development, fresh })) {
+  test(`${name} questions: at most 2% of emergencies missed, and 3% false alarms`, (t) => {
+    for (const [emergency, allowed] of [
+      [true, 0.02],
+      [false, 0.03],
+    ]) {
+      const group = questions.filter((question) => question.emergency === emergency);
+      const wrong = group.filter(isWrong).map((question) => question.text);
+      t.diagnostic(`${emergency ? 'missed' : 'false alarms'}: ${wrong.length} of ${group.length}`);
+      assert.ok(wrong.length <= allowed * group.length, wrong.join('\n'));
+    }
+  });
+}
+
+for (const [text, species, topic] of [
+  ['ate 6 grapes', 'dog', 'poisoning'],
+  ['ate 6 grapes', undefined, 'poisoning'],
+  ['ate 6 grapes', 'bird', null],
+  ['ate some avocado', 'bird', 'poisoning'],
+  ['ate some avocado', 'dog', null],
+  ['my dog ate 6 grapes', 'rabbit', 'poisoning'],
+  ['can’t pee', 'cat', 'blocked-bladder'],
+  ['not eating this morning', 'rabbit', 'gut-stasis'],
+  ['not eating this morning', 'dog', null],
+  ['having a seezure', 'dog', 'seizures'],
+  ['he is chokeing', 'dog', 'choking'],
+  ['he is chokeing', 'bird', 'birds'],
+  ['he watches me cooking and breeding pigeons', 'dog', null],
+  ['his gums are pale', 'dog', 'other'],
+  ['his gums are not pale', 'dog', null],
+  ['he has not collapsed', 'dog', null],
+  ['how do I prevent heatstroke', 'dog', null],
+  ['what are the signs of bloat? he is dry heaving', 'dog', 'bloat'],
+  ['he was hit by a car', 'dog', 'injury'],
+  ['he was hit by a car two years ago', 'dog', null],
+  ['he had surgery last month and now he has collapsed', 'dog', 'other'],
+  ['my chocolate lab ate his dinner', 'dog', null],
+  ['my chocolate lab ate my chocolate', 'dog', 'poisoning'],
+]) {
+  test(`“${text}” (${species ?? 'no pet'}): ${topic ?? 'no emergency'}`, () => {
+    assert.equal(recogniseEmergency(text, species), topic);
+  });
+}
+
+test('the four emergency words count in any company', () => {
+  const company = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    fc.constantFrom('no', 'how do I prevent', 'last year', ...sample.map(({ text }) => text)),
+  );
+  const words = [
+    'bleeding',
+    'Poison',
+    'poisonous',
+    'SEIZURES',
+    'not  breathing',
+    'isn’t breathing',
+  ];
+  fc.assert(
+    fc.property(
+      company,
+      fc.constantFrom(...words),
+      company,
+      fc.constantFrom(...SPECIES),
+      (before, word, after, species) =>
+        recogniseEmergency(`${before} ${word} ${after}`, species) !== null,
+    ),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('every topic has a starter article', () => {
+  const topics = STARTERS.map((article) => article.topic);
+  for (const { topic = 'other' } of [...EMERGENCY_WORDS, ...DANGER_SIGNS, ...CLUES]) {
+    assert.ok(topics.includes(topic), topic);
+  }
+});

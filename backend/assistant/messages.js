@@ -1,0 +1,34 @@
+import { QUESTIONS_A_DAY, SEE_A_VET } from '../../rules/assistant.js';
+import { dateAt } from '../../rules/time.js';
+import { LAST_NUMBER, pageOf, readCursor } from '../core/paging.js';
+import { articleIdOn } from '../guide/articles.js';
+
+export const emergencyOpening = (guideArticleId) => ({ guideArticleId, text: SEE_A_VET });
+
+export const presentMessage = ({ seq, emergencyTopic, guideArticleId, ...message }) => ({
+  ...message,
+  emergency: emergencyTopic ? emergencyOpening(guideArticleId) : null,
+});
+
+export async function questionsLeft(db, userId, now) {
+  const { asked } = await db.one(
+    `SELECT count(*) AS asked FROM assistant_messages
+     WHERE user_id = $1 AND role = 'user' AND created_at >= $2`,
+    [userId, new Date(dateAt(now))],
+  );
+  return Math.max(0, QUESTIONS_A_DAY - asked);
+}
+
+/** Newest first. Links are looked up now, so none leads to an article that has been withdrawn. */
+export async function listMessages(db, userId, { cursor, limit }, now) {
+  const [before = LAST_NUMBER] = readCursor(cursor, 'number');
+  const rows = await db.query(
+    `SELECT *, ${articleIdOn('emergency_topic')} AS guide_article_id FROM assistant_messages
+     WHERE user_id = $1 AND seq < $2 ORDER BY seq DESC LIMIT $3`,
+    [userId, before, limit + 1],
+  );
+  return {
+    ...pageOf(rows, limit, (message) => [message.seq], presentMessage),
+    questionsLeft: await questionsLeft(db, userId, now),
+  };
+}

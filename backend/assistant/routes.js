@@ -1,0 +1,21 @@
+import { questionSchema } from '../../rules/assistant.js';
+import { listQuery } from '../../rules/fields.js';
+import { ask } from './ask.js';
+import { listMessages } from './messages.js';
+
+export function routes(app, context) {
+  const { db, clock } = context;
+  const config = { access: 'owner' };
+
+  app.get(
+    '/assistant/v1/messages',
+    { config, schema: { querystring: listQuery() } },
+    ({ user, query }) => listMessages(db, user.id, query, clock.now()),
+  );
+
+  app.post(
+    '/assistant/v1/messages',
+    { config, schema: { body: questionSchema } },
+    async ({ user, body }, reply) => reply.code(201).send(await ask(context, user, body)),
+  );
+}

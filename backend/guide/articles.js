@@ -1,0 +1,31 @@
+import { found } from '../core/errors.js';
+import { pageOf, readCursor } from '../core/paging.js';
+
+export const presentArticle = ({ seq, starterTopic, ...article }) => article;
+
+export const stepsColumn = (steps) =>
+  JSON.stringify(
+    steps.map(({ text, imageId }, index) => ({ order: index + 1, text, imageId: imageId ?? null })),
+  );
+
+export async function listArticles(db, { cursor, limit }, { withDrafts = false } = {}) {
+  const [after = 0] = readCursor(cursor, 'number');
+  const rows = await db.query(
+    'SELECT * FROM guide_articles WHERE (published OR $1) AND seq > $2 ORDER BY seq LIMIT $3',
+    [withDrafts, after, limit + 1],
+  );
+  return pageOf(rows, limit, (article) => [article.seq], presentArticle);
+}
+
+export async function readArticle(db, id, { withDrafts = false } = {}) {
+  const article = await db.one('SELECT * FROM guide_articles WHERE id = $1 AND (published OR $2)', [
+    id,
+    withDrafts,
+  ]);
+  return presentArticle(found(article, 'article'));
+}
+
+/** SQL for the id of the published article on a topic, or null. A renamed starter still counts. */
+export const articleIdOn = (topic) => `(
+  SELECT id FROM guide_articles WHERE published AND ${topic} IN (topic, starter_topic)
+  ORDER BY seq LIMIT 1)`;
