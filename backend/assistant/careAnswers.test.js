@@ -20,7 +20,7 @@ for (const [question, species, about] of [
   ['do guinea pigs need vitamin c', 'other', 'Feeding guinea pigs'],
   ['husky shedding everywhere should i shave him', null, 'Brushing and shedding in dogs'],
   ['How often should I bathe him?', 'dog', 'Bathing a dog'],
-  ['How often should I bathe him?', 'rabbit', 'Cleaning a rabbit'],
+  ['How often should I bathe him?', 'rabbit', 'Bathing a rabbit'],
   ['when are her VACINATIONS due', 'cat', 'Vaccinations for cats'],
   ['can i use my dog’s flea drops on the cat', 'cat', 'Fleas on cats'],
   ['how many hours sleep does a parrot need', 'bird', 'Sleep for birds'],
