@@ -63,9 +63,12 @@ export function startLiveUpdates(store) {
     store.dispatch(api.util.invalidateTags(ids.map((id) => ({ type: 'Slots', id }))));
     ids.forEach(watchedVets.announce);
   });
-  const refreshAll = () =>
-    stale.add(...visitTags(role), ...NOTICE_TAGS, 'Notice', 'Slots', 'VetSearch');
   let running = true;
+
+  function refreshAll() {
+    stale.add(...visitTags(role), ...NOTICE_TAGS, 'Notice');
+    changedVets.add(...watchedVets.ids());
+  }
 
   async function receiveNotices(ids) {
     const { readLatestNotices } = noticesApi.endpoints;

@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { PagedList } from '../../components/PagedList';
+import { FlatList, StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState } from '../../components/QueryState';
+import { useScreenColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { space } from '../../styles/theme';
 import { useVisitActions } from '../visits/useVisitActions';
 import { DiaryCard } from './DiaryCard';
@@ -13,8 +16,10 @@ export function DiaryList({ query, rowsOf, header, empty }) {
   const actions = useVisitActions();
   const liveRows = useMemo(() => (diary ? rowsOf(diary, readAt) : []), [diary, readAt, rowsOf]);
   const { rows, holding } = useSteadyRows(liveRows, actions.engaged);
+  const column = useScreenColumn();
+  const refreshControl = usePullToRefresh(query.refetch);
 
-  function renderRow(row) {
+  function renderRow({ item: row }) {
     if (row.visit) return <DiaryCard row={row} holding={holding} actions={actions} />;
     if (row.note) return <Text variant="detail">{row.note}</Text>;
     return (
@@ -25,10 +30,23 @@ export function DiaryList({ query, rowsOf, header, empty }) {
   }
   return (
     <>
-      <PagedList query={query} items={rows} renderItem={renderRow} header={header} empty={empty} />
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        windowSize={7}
+        refreshControl={refreshControl}
+        contentContainerStyle={[column, styles.content]}
+        ListHeaderComponent={header || null}
+        ListEmptyComponent={
+          <QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>
+        }
+      />
       {actions.dialog}
     </>
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: space.xs, marginBottom: -space.xs } });
+const styles = StyleSheet.create({
+  content: { gap: space.gap, paddingBottom: space.md },
+  heading: { marginTop: space.xs, marginBottom: -space.xs },
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useGetAvailabilityQuery } from '../../api/availability';
 import { useGetOwnVetProfileQuery } from '../../api/ownVetProfile';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -12,11 +13,20 @@ const NOT_LISTED = {
   screen: 'VetPending',
 };
 
+const NO_HOURS = {
+  icon: 'calendar-clock',
+  title: 'Set your hours to get bookings',
+  message: 'Owners can see your profile, but it has no times to book.',
+  action: 'Set your hours',
+  screen: 'Availability',
+};
+
 /** Why owners can't book this vet, or null when they can. */
 export function useListingProblem() {
   const { data: profile } = useGetOwnVetProfileQuery();
+  const { data: availability } = useGetAvailabilityQuery();
   if (profile && profile.verification !== 'verified') return NOT_LISTED;
-  return null;
+  return availability?.rules.length === 0 ? NO_HOURS : null;
 }
 
 export function ListingNote({ problem: { action, screen, ...note } }) {
