@@ -66,7 +66,7 @@ export function startLiveUpdates(store) {
   let running = true;
 
   function refreshAll() {
-    stale.add(...visitTags(role), ...NOTICE_TAGS, 'Notice');
+    stale.add(...visitTags(role), ...NOTICE_TAGS, 'Notice', 'VetSearch');
     changedVets.add(...watchedVets.ids());
   }
 

@@ -1,0 +1,166 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getPermissionsAsync } from 'expo-notifications';
+import { HOUR, MINUTE } from '../../../rules/time.js';
+import { api } from '../api/api';
+import { useGetVisitQuery } from '../api/appointments';
+import { selectToken } from '../store/session';
+import { fakeSockets } from '../testing/fakeSockets';
+import { OWNER, page, refuse, renderScreen, VET } from '../testing/render';
+import { noticeOf, startAtNoon, visitFor, wait } from '../testing/visits';
+import { useGetMeQuery } from '../api/users';
+import { useLiveUpdates } from './useLiveUpdates';
+import { useWatchVets } from './useWatchVets';
+
+startAtNoon();
+
+const { useTaggedQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    tagged: build.query({
+      query: ({ type }) => `/${type}`,
+      providesTags: (_data, _failure, tag) => [tag],
+    }),
+  }),
+});
+
+const TAGS = ['Slots', 'Pet', 'OwnVetProfile', 'Forum'];
+const VISIT = 'GET /appointments/v1/biscuit';
+
+function Reader({ type }) {
+  useTaggedQuery({ type, id: 'vet-1' });
+  return null;
+}
+
+async function connect({ user = OWNER, notices = [] } = {}) {
+  const sockets = fakeSockets();
+  const onChange = jest.fn();
+  function Member() {
+    useGetMeQuery();
+    useGetVisitQuery('biscuit');
+    useWatchVets(['vet-1'], onChange);
+    const banner = useLiveUpdates();
+    return (
+      <>
+        {TAGS.map((type) => (
+          <Reader key={type} type={type} />
+        ))}
+        {banner}
+      </>
+    );
+  }
+  const app = await renderScreen(Member, {
+    user,
+    routes: {
+      [VISIT]: () => visitFor(user.role, { hours: 3 }),
+      'GET /notifications/v1': { ...page(notices), unreadCount: notices.length },
+      'PATCH /users/v1/me': ({ body }) => ({ ...user, ...body }),
+      ...Object.fromEntries(TAGS.map((type) => [`GET /${type}`, {}])),
+    },
+  });
+  sockets[0].accept();
+  await wait(1000);
+  onChange.mockClear();
+
+  /** Which of the visit and the tags are read again after `happen`. */
+  async function reread(happen, within = 1000) {
+    const before = app.server.requests.length;
+    await act(async () => happen(sockets.at(-1)));
+    await wait(within);
+    return app.server.requests
+      .slice(before)
+      .map(({ route }) => (route === VISIT ? 'visit' : route.replace('GET /', '')))
+      .filter((name) => !name.includes('/'))
+      .sort();
+  }
+  return { ...app, sockets, reread, onChange };
+}
+
+test('a burst of changes is one refetch', async () => {
+  const { reread, onChange } = await connect();
+  const burst = (socket) => {
+    for (let count = 0; count < 50; count++) {
+      socket.emit('appointment_changed', `visit-${count}`);
+      socket.emit('slots_changed', 'vet-1');
+    }
+  };
+  expect(await reread(burst)).toEqual(['Slots', 'visit']);
+  expect(onChange.mock.calls).toEqual([['vet-1']]);
+  expect(await reread((socket) => socket.emit('slots_changed', 'vet-2'))).toEqual([]);
+});
+
+test("each event refreshes only what it bears on, such as a vet's access to a pet", async () => {
+  const notices = ['verification', 'reply', 'reminder'].map((kind) => noticeOf(kind));
+  const { reread } = await connect({ user: VET, notices });
+  expect(await reread((socket) => socket.emit('appointment_changed'))).toEqual(['Pet', 'visit']);
+  const afterNotice = (kind) => reread((socket) => socket.emit('notice', `${kind}-notice`));
+  expect(await afterNotice('verification')).toEqual(['OwnVetProfile']);
+  expect(await afterNotice('reply')).toEqual(['Forum']);
+  expect(await afterNotice('reminder')).toEqual([]);
+  expect(await afterNotice('unreadable')).toEqual(['Forum', 'OwnVetProfile']);
+});
+
+test('a resync or a reconnection reads everything again, and watches again', async () => {
+  const { reread, sockets } = await connect();
+  const everything = ['Forum', 'OwnVetProfile', 'Slots', 'visit'];
+  expect(await reread((socket) => socket.emit('resync'))).toEqual(everything);
+
+  await reread((socket) => socket.drop());
+  expect(await reread((socket) => socket.accept())).toEqual(everything);
+  expect(sockets[1].sent).toContainEqual({ type: 'watch', targetId: 'vet-1' });
+});
+
+test('stops watching a vet when the screen is left, and catches up on return', async () => {
+  const { reread, sockets, navigation, onChange } = await connect();
+  await reread(() => navigation.navigate('Previous'), 6000);
+  expect(sockets[0].sent.at(-1)).toEqual({ type: 'unwatch', targetId: 'vet-1' });
+  expect(await reread(() => navigation.goBack())).toEqual(['Slots']);
+  expect(onChange).toHaveBeenCalledWith('vet-1');
+});
+
+test('a refused socket signs out only when the server also refuses a request', async () => {
+  const { reread, server, store } = await connect();
+  await reread((socket) => socket.drop(4401));
+  expect(selectToken(store.getState())).toBe('first-token');
+
+  server.routes['GET /users/v1/me'] = refuse(401, 'unauthenticated', 'Sign in again.');
+  await reread((socket) => [socket.onopen(), socket.drop(4401)]);
+  expect(selectToken(store.getState())).toBeNull();
+});
+
+test('reads a visit again as the clock passes its cutoff, and not before or for ever', async () => {
+  const { reread, sockets } = await connect();
+  sockets[0].send = () => Promise.resolve().then(() => sockets[0].emit('pong'));
+  expect(await reread(() => {}, HOUR - MINUTE)).toEqual([]);
+  expect(await reread(() => {}, 3 * MINUTE)).toContain('visit');
+  expect(await reread(() => {}, 10 * MINUTE)).toEqual([]);
+});
+
+describe('a push', () => {
+  const notices = [
+    noticeOf('cancelled', { visit: { ...noticeOf().visit, moved: true } }),
+    noticeOf('confirmed'),
+  ];
+  const push = (socket) => notices.forEach(({ id }) => socket.emit('notice', id));
+
+  test('is a banner that opens its visit, and the token is stored on the user', async () => {
+    const { reread, navigated, server } = await connect({ notices });
+    await reread(push);
+    fireEvent.press(screen.getByText('Visit confirmed'));
+    await wait(0);
+    expect(navigated).toEqual([{ name: 'VisitDetail', params: { visitId: 'biscuit' } }]);
+    expect(screen.queryByText('Visit confirmed')).toBeNull();
+    expect(server.sent('PATCH /users/v1/me')[0].body.pushToken).toMatch(/^local:/);
+  });
+
+  test('is silent when notifications are off', async () => {
+    const { reread } = await connect({ notices, user: { ...OWNER, notificationsOn: false } });
+    await reread(push);
+    expect(screen.queryByText('Visit confirmed')).toBeNull();
+  });
+
+  test('is silent when the device refuses notifications', async () => {
+    const { reread } = await connect({ notices });
+    getPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
+    await reread(push);
+    expect(screen.queryByText('Visit confirmed')).toBeNull();
+  });
+});
