@@ -1,7 +1,7 @@
 import { api } from './api';
 import './ownVetProfile';
 
-const ZONES_SHOWN = 8;
+const ZONES_SHOWN = 5;
 
 const profileWrite = (method) => ({
   query: (data) => ({ url: '/vets/v1/me', method, data }),

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFlash } from '../../hooks/useFlash';
 import { layout } from '../../styles/layout';
+import { widths } from '../../styles/theme';
 import { Button } from '../Button';
 import { FailureNote } from '../Callout';
 import { Dialog } from '../Dialog';
@@ -23,7 +24,7 @@ export function UnsavedBar({ what, busy, failure, onSave, onDiscard }) {
   return (
     <>
       <FailureNote failure={failure} />
-      <View style={layout.row}>
+      <View style={styles.buttons}>
         <Button kind="secondary" title="Undo" disabled={busy} onPress={() => setAsking(true)} />
         <Button title="Save changes" busy={busy} onPress={onSave} style={styles.save} />
       </View>
@@ -42,4 +43,7 @@ export function UnsavedBar({ what, busy, failure, onSave, onDiscard }) {
   );
 }
 
-const styles = StyleSheet.create({ save: { flex: 1 } });
+const styles = StyleSheet.create({
+  buttons: { ...layout.row, justifyContent: 'flex-end' },
+  save: { flex: 1, maxWidth: widths.dialog },
+});

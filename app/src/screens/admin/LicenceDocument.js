@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -12,6 +12,14 @@ export default function LicenceDocument({ route }) {
   const window = useWindowDimensions();
   const [frame, setFrame] = useState(window);
   const [zoom, setZoom] = useState(1);
+  const down = useRef(null);
+  const across = useRef(null);
+
+  function centre() {
+    const middleOf = (side) => (side * (zoom - 1)) / 2;
+    down.current.scrollTo({ y: middleOf(frame.height), animated: false });
+    across.current.scrollTo({ x: middleOf(frame.width), animated: false });
+  }
 
   const actions = (
     <>
@@ -32,8 +40,8 @@ export default function LicenceDocument({ route }) {
   return (
     <Screen title="Licence" actions={actions} scroll={false} wide>
       <View style={layout.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-        <ScrollView>
-          <ScrollView horizontal>
+        <ScrollView ref={down} onContentSizeChange={centre}>
+          <ScrollView ref={across} horizontal onContentSizeChange={centre}>
             <View style={{ width: frame.width * zoom, height: frame.height * zoom }}>
               <LicenceImage fileId={route.params.fileId} style={layout.fill} />
             </View>

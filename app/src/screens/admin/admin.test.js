@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ADMIN, page, refuse, renderApp, renderScreen } from '../../testing/render';
 import { ownProfile } from '../../testing/vetAccount';
 import AdminVets from './AdminVets';
@@ -8,7 +8,7 @@ jest.mock('../../utils/readBlob', () => ({ blobToDataUrl: () => 'data:image/jpeg
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const dialog = () => within(screen.getAllByLabelText(/Okoye\?$/)[0]);
-const confirm = (name) => fireEvent.press(dialog().getByRole('button', { name }));
+const confirm = (name) => act(async () => fireEvent.press(dialog().getByRole('button', { name })));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const LICENCE = 'GET https://api.example.test/api/files/v1/licence-1';

@@ -24,11 +24,9 @@ function RangeInputs({ name, range, invalid, onChange, onRemove }) {
     </View>
   );
   return (
-    <View style={layout.row}>
-      <View style={styles.times}>
-        {input('startMinute', 'from')}
-        {input('endMinute', 'until', true)}
-      </View>
+    <View style={styles.range}>
+      {input('startMinute', 'from')}
+      {input('endMinute', 'until', true)}
       <IconButton
         icon="trash-can-outline"
         label={`Remove ${name}`}
@@ -103,8 +101,9 @@ const styles = StyleSheet.create({
   faulty: { paddingBottom: space.gap },
   heading: { ...layout.row, minHeight: size.control, paddingVertical: space.sm },
   summary: { flexShrink: 1, textAlign: 'right' },
-  times: { ...layout.wrap, flex: 1 },
-  time: { flexGrow: 1, flexBasis: 104 },
-  remove: { marginLeft: -space.xs, marginRight: -10 },
+  range: { ...layout.wrap, justifyContent: 'flex-end', rowGap: 0 },
+  // Room for "09:00 AM": on the narrowest phones the bin moves to a line of its own.
+  time: { flexGrow: 1, flexBasis: 124 },
+  remove: { marginLeft: -space.sm, marginRight: -10 },
   actions: { ...layout.wrap, columnGap: space.md, rowGap: 0, marginTop: -space.xs },
 });
