@@ -1,5 +1,86 @@
+import { useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { questionSchema } from '../../../../rules/assistant.js';
+import {
+  useAskAssistantMutation,
+  useListAssistantMessagesInfiniteQuery,
+} from '../../api/assistant';
+import { useListPetsQuery } from '../../api/pets';
+import { Callout } from '../../components/Callout';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { Screen } from '../../components/Screen';
+import { useServerForm } from '../../hooks/useServerForm';
+import { Composer } from './Composer';
+import { EmergencyOpening } from './EmergencyOpening';
+import { History } from './History';
+
+function Unanswered({ refusal: { emergency, message } }) {
+  // Without the server's word on it, the question may still be urgent.
+  const advice = emergency
+    ? 'Your question is kept.'
+    : 'Your question is kept. If it is urgent, phone a vet now.';
+  return (
+    <>
+      {emergency ? <EmergencyOpening emergency={emergency} /> : null}
+      <Callout tone="warning" title={message} message={advice} />
+    </>
+  );
+}
+
+/** Scrolls to the end once for each `key`, so that loading earlier messages does not. */
+function ScrollHere({ scrollRef }) {
+  const done = useRef(false);
+  function scrollOnce() {
+    if (!done.current) scrollRef.current?.scrollToEnd({ animated: false });
+    done.current = true;
+  }
+  return <View style={{ height: 1 }} onLayout={scrollOnce} />;
+}
 
 export default function Assistant() {
-  return <Screen title="Assistant" />;
+  const history = useListAssistantMessagesInfiniteQuery();
+  const { currentData: pets = [] } = useListPetsQuery();
+  const [ask] = useAskAssistantMutation();
+  const [chosenId, setChosenId] = useState();
+  const [latest, setLatest] = useState([]);
+  const scroll = useRef(null);
+  const onlyPetId = pets.length === 1 ? pets[0].id : null;
+  const petId = chosenId === undefined ? onlyPetId : chosenId;
+
+  const form = useServerForm({
+    schema: questionSchema,
+    defaultValues: { text: '' },
+    async onSubmit({ text }) {
+      const typed = form.getValues('text');
+      Keyboard.dismiss();
+      const reply = await ask({ text, petId }).unwrap();
+      setLatest([{ id: 'asked', role: 'user', text }, reply]);
+      if (form.getValues('text') === typed) form.setValue('text', '');
+    },
+  });
+
+  const newest = history.currentData?.pages[0];
+  return (
+    <Screen
+      title="Assistant"
+      scrollRef={scroll}
+      footer={
+        <Composer
+          form={form}
+          pets={pets}
+          petId={petId}
+          onChoosePet={setChosenId}
+          questionsLeft={newest?.questionsLeft}
+        />
+      }
+    >
+      <History query={history} latest={latest} />
+      {form.refusal ? <Unanswered refusal={form.refusal} /> : null}
+      <ScrollHere
+        key={[newest?.items[0]?.id, latest.at(-1)?.id, form.refusal?.code].join()}
+        scrollRef={scroll}
+      />
+      <DiscardGuard when={form.unsaved} />
+    </Screen>
+  );
 }

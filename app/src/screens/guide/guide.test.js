@@ -1,0 +1,110 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { GUIDE_OFFLINE } from '../../../../rules/guide.js';
+import { ADMIN, NO_CONNECTION, page, refuse, renderScreen } from '../../testing/render';
+import AdminGuide from './AdminGuide';
+import Guide from './Guide';
+import GuideArticle from './GuideArticle';
+import GuideEditor from './GuideEditor';
+
+const BURNS = {
+  id: 'burns',
+  title: 'Burns',
+  topic: 'burns',
+  warningText: 'Use no ice.',
+  steps: [
+    { order: 1, text: 'Cool it.', imageId: 'tap' },
+    { order: 2, text: 'Cover it.', imageId: null },
+  ],
+  sources: [],
+  published: true,
+  vetReviewed: false,
+  revision: 3,
+};
+const params = { articleId: 'burns' };
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a visitor sees the banner and opens a topic, and is asked for no clinic', async () => {
+  const routes = { 'GET /guide/v1': page([BURNS]) };
+  const { navigated, server } = await renderScreen(Guide, { user: null, routes });
+  await press('Burns');
+
+  expect(navigated).toEqual([{ name: 'GuideArticle', params }]);
+  screen.getByText(/Phone your vet. If nobody answers.* emergency clinic/);
+  screen.getByText(/No vet has reviewed/);
+  expect(server.sent('GET /guide/v1/clinic')).toEqual([]);
+});
+
+test('an article dials the owner’s clinic, and hides its steps while offline', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const clinic = { clinicName: 'Elm Row', phone: '+44 117 496 0999' };
+  const routes = { 'GET /guide/v1/burns': BURNS, 'GET /guide/v1/clinic': { clinic } };
+  const { setOnline } = await renderScreen(GuideArticle, { params, routes });
+  await screen.findByLabelText('Picture for step 1');
+  screen.getByText(/No vet has reviewed this article/);
+
+  await setOnline(false);
+  screen.getByText(GUIDE_OFFLINE);
+  expect(screen.queryByText('Cool it.')).toBeNull();
+  await press('Call Elm Row');
+  expect(openURL).toHaveBeenCalledWith('tel:+441174960999');
+});
+
+test('Retry opens the guide once the server can be reached', async () => {
+  const routes = { 'GET /guide/v1': NO_CONNECTION };
+  const { server } = await renderScreen(Guide, { user: null, routes });
+  await screen.findByText(GUIDE_OFFLINE);
+  server.routes['GET /guide/v1'] = page([BURNS]);
+  await press('Retry');
+  await screen.findByText('Burns');
+});
+
+test('the administrator’s list marks drafts and opens the editor', async () => {
+  const routes = { 'GET /guide/v1/all': page([{ ...BURNS, published: false }]) };
+  const { navigated } = await renderScreen(AdminGuide, { user: ADMIN, routes });
+  await press('Burns, draft');
+  expect(navigated).toEqual([{ name: 'GuideEditor', params }]);
+});
+
+const edit = (answer) =>
+  renderScreen(GuideEditor, {
+    user: ADMIN,
+    params,
+    routes: { 'GET /guide/v1/all/burns': BURNS, 'PATCH /guide/v1/burns': answer },
+  });
+
+test('steps are added, moved with their pictures and removed', async () => {
+  const { server, navigation } = await edit(BURNS);
+  await press('Add a step');
+  await type('Step 3', 'Phone a vet.');
+  await press('Move step 1 down');
+  await press('Remove step 1');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
+  expect(server.sent('PATCH /guide/v1/burns')[0].body).toMatchObject({
+    revision: 3,
+    steps: [
+      { text: 'Cool it.', imageId: 'tap' },
+      { text: 'Phone a vet.', imageId: null },
+    ],
+  });
+});
+
+test('a blank step is refused at its field, and a refused save keeps the text', async () => {
+  await edit(refuse(409, 'wrong_status', 'Saved elsewhere.'));
+  await type('Step 2', ' ');
+  await press('Save');
+  await screen.findByText('Write this step, or remove it.');
+
+  await type('Step 2', 'Wrap it.');
+  await press('Save');
+  await screen.findByText('Saved elsewhere.');
+  expect(screen.getByLabelText('Step 2')).toHaveDisplayValue('Wrap it.');
+});
