@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import multipart from '@fastify/multipart';
 import { UPLOADER_OF_PURPOSE, uploadSchema } from '../../rules/files.js';
 import { MAX_PHOTO_BYTES } from '../../rules/limits.js';
@@ -17,13 +18,16 @@ const PHOTO_PART = {
 };
 
 async function uploadedBytes(request) {
+  let file, bytes;
   try {
-    return await (await request.file()).toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE')
-      throw new Refusal('too_large', MESSAGES.photoTooLarge);
+    ({ file } = await request.file());
+    bytes = await buffer(file);
+  } catch {
     throw invalidField('file', 'Send one photo as multipart form data, in a part named "file".');
   }
+  // The plugin's own toBuffer() misses a cut that falls between two chunks.
+  if (file.truncated) throw new Refusal('too_large', MESSAGES.photoTooLarge);
+  return bytes;
 }
 
 export async function routes(app, context) {

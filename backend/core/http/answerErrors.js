@@ -3,6 +3,7 @@ import { notFound, Refusal } from '../errors.js';
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return new Refusal('too_large', 'That request is too large.');
+  if (error.statusCode === 414 || error.statusCode === 404) return notFound('address');
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal('invalid', 'That request could not be read. Send valid JSON.');
   }

@@ -8,7 +8,7 @@ const cacheControlFor = (file) =>
   NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
 
 const isScreenAddress = ({ method, url }) =>
-  ['GET', 'HEAD'].includes(method) && !/^\/(api\/|_|assets\/)/.test(url);
+  ['GET', 'HEAD'].includes(method) && !/^\/(api\b|_|assets\/)/.test(url);
 
 /** Serves the web build in `webRoot`, if any. Every screen's address answers with the same page. */
 export async function webApp(app, { config }) {
