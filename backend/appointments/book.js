@@ -5,27 +5,12 @@ import { announceSlots } from '../availability/announce.js';
 import { loadDiary } from '../availability/diary.js';
 import { bookingWindow, firstFreeStart, overlap } from '../availability/slots.js';
 import { found, invalidField, Refusal } from '../core/errors.js';
-import { hashOf, newId } from '../core/ids.js';
+import { newId } from '../core/ids.js';
 import { markTargetRead } from '../notifications/notify.js';
 import { lockOwnPet } from '../pets/edit.js';
 import { lockVet } from '../vets/profiles.js';
 import { cancelAsMoved, requireAllowed, tellOfChange } from './status.js';
-import { findOwnVisit, findVisit, presentVisit } from './visits.js';
-
-const hashOfRequest = ({ vetId, petId, startAt, visitType, reason, replacesId }) =>
-  hashOf(JSON.stringify([vetId, petId, epochOf(startAt), visitType, reason, replacesId]));
-
-/** The visit that this key already booked, if any. */
-async function bookedBefore(tx, owner, request, idempotencyKey) {
-  const earlier = await tx.one(
-    'SELECT id, request_hash FROM appointments WHERE owner_id = $1 AND idempotency_key = $2',
-    [owner.id, idempotencyKey],
-  );
-  if (earlier && earlier.requestHash !== hashOfRequest(request)) {
-    throw new Refusal('invalid', 'That Idempotency-Key was already used for a different booking.');
-  }
-  return earlier && findVisit(tx, earlier.id);
-}
+import { findOwnVisit, findVisit, presentVisit, visitOf, withParties } from './visits.js';
 
 /** A confirmed visit is `standing` until the new time is confirmed. A request is `withdrawn` now. */
 async function planMove(tx, owner, { vetId, replacesId }) {
@@ -55,31 +40,37 @@ function requireFreeSlot(diary, slot, now) {
     throw new Refusal('slot_taken', MESSAGES.slotTaken);
 }
 
-/** Inserts nothing when the owner already has their limit of open requests with this vet. */
+// Inserts nothing when the owner has their limit of open requests, or has used the key before.
+const INSERT_REQUEST = `
+  WITH made AS (
+    INSERT INTO appointments (id, vet_id, owner_id, pet_id, start_at, end_at, timezone, visit_type,
+      reason, status, expires_at, replaces_id, unconfirmed_notice_at, idempotency_key,
+      request_hash, created_at, updated_at)
+    SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, 'requested', $10, $11, $12, $13, $14, $15, $15
+    WHERE ${MAX_OPEN_REQUESTS} > (
+      SELECT count(*) FROM appointments
+      WHERE owner_id = $3 AND vet_id = $2 AND status = 'requested' AND expires_at > $15)
+    ON CONFLICT (owner_id, idempotency_key) WHERE idempotency_key IS NOT NULL DO NOTHING
+    RETURNING *)
+  ${withParties('SELECT * FROM made')}`;
+
 async function insertRequest(tx, visit) {
   const warnAt = visit.startAt - CANCEL_CUTOFF;
-  const inserted = await tx.one(
-    `INSERT INTO appointments (id, vet_id, owner_id, pet_id, start_at, end_at, timezone, visit_type,
-       reason, status, expires_at, replaces_id, unconfirmed_notice_at, idempotency_key,
-       request_hash, created_at, updated_at)
-     SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, 'requested', $10, $11, $12, $13, $14, $15, $15
-     WHERE ${MAX_OPEN_REQUESTS} > (
-       SELECT count(*) FROM appointments
-       WHERE owner_id = $3 AND vet_id = $2 AND status = 'requested' AND expires_at > $15)
-     RETURNING id`,
-    [
-      ...[visit.id, visit.vetId, visit.ownerId, visit.petId],
-      ...[new Date(visit.startAt), new Date(visit.endAt), visit.timezone],
-      ...[visit.visitType, visit.reason, new Date(visit.expiresAt), visit.replacesId],
-      warnAt > tx.now ? new Date(warnAt) : null,
-      ...[visit.idempotencyKey, visit.requestHash, tx.now],
-    ],
-  );
-  if (!inserted) throw new Refusal('open_request_limit', MESSAGES.openRequestLimit);
+  const row = await tx.one(INSERT_REQUEST, [
+    ...[visit.id, visit.vetId, visit.ownerId, visit.petId],
+    ...[new Date(visit.startAt), new Date(visit.endAt), visit.timezone],
+    ...[visit.visitType, visit.reason, new Date(visit.expiresAt), visit.replacesId],
+    warnAt > tx.now ? new Date(warnAt) : null,
+    ...[visit.idempotencyKey, visit.requestHash, tx.now],
+  ]);
+  if (!row) throw new Refusal('open_request_limit', MESSAGES.openRequestLimit);
+  return visitOf(row);
 }
 
-async function request(tx, owner, wanted, idempotencyKey) {
+/** Books a visit as Requested. Everything is checked here, under the locks, whatever the app saw. */
+export async function book(tx, owner, wanted) {
   const id = newId();
+  found(await lockOwnPet(tx, owner.id, wanted.petId), 'pet');
   await lockVet(tx, wanted.vetId);
   const { standing, withdrawn } = wanted.replacesId ? await planMove(tx, owner, wanted) : {};
   if (withdrawn) await cancelAsMoved(tx, withdrawn, 'owner', id);
@@ -90,7 +81,7 @@ async function request(tx, owner, wanted, idempotencyKey) {
   const slot = { startAt, endAt: startAt + diary.slotMinutes * MINUTE };
   requireFreeSlot(diary, slot, tx.now);
 
-  await insertRequest(tx, {
+  const visit = await insertRequest(tx, {
     ...wanted,
     ...slot,
     id,
@@ -98,24 +89,9 @@ async function request(tx, owner, wanted, idempotencyKey) {
     timezone: diary.timezone,
     expiresAt: Math.min(startAt, standing?.startAt ?? Infinity),
     replacesId: (standing ?? withdrawn)?.id,
-    idempotencyKey,
-    requestHash: idempotencyKey && hashOfRequest(wanted),
   });
-  const visit = await findVisit(tx, id);
   await tellOfChange(tx, visit, { by: 'owner', kind: 'booking_requested' });
-  await announceSlots(
-    tx,
-    { ...diary, held: [...diary.held, slot] },
-    withdrawn ? {} : { taken: slot },
-  );
-  return visit;
-}
-
-/** Books a visit as Requested. Everything is checked here, under the locks, whatever the app saw. */
-export async function book(tx, owner, wanted, idempotencyKey) {
-  const pet = await lockOwnPet(tx, owner.id, wanted.petId);
-  const earlier = idempotencyKey && (await bookedBefore(tx, owner, wanted, idempotencyKey));
-  if (earlier) return presentVisit(earlier, owner, tx.now);
-  found(pet, 'pet');
-  return presentVisit(await request(tx, owner, wanted, idempotencyKey), owner, tx.now);
+  const change = withdrawn ? {} : { taken: slot };
+  await announceSlots(tx, { ...diary, held: [...diary.held, slot] }, change);
+  return presentVisit(visit, owner, tx.now);
 }

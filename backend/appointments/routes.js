@@ -8,7 +8,7 @@ import {
 } from '../../rules/appointments.js';
 import { Refusal } from '../core/errors.js';
 import { act } from './act.js';
-import { book } from './book.js';
+import { bookOnce } from './bookOnce.js';
 import { calendarFileOf } from './calendarFile.js';
 import { listVisits } from './list.js';
 import { findOwnVisit, presentVisit } from './visits.js';
@@ -32,7 +32,8 @@ function idempotencyKeyOf(headers) {
   return key;
 }
 
-export function routes(app, { db, clock, transaction }) {
+export function routes(app, context) {
+  const { db, clock, transaction } = context;
   const config = { access: PARTIES };
 
   app.post(
@@ -40,7 +41,7 @@ export function routes(app, { db, clock, transaction }) {
     { config: { access: 'owner', fresh: true }, schema: { body: bookingSchema } },
     async ({ user, body, headers }, reply) => {
       const key = idempotencyKeyOf(headers);
-      return reply.code(201).send(await transaction((tx) => book(tx, user, body, key)));
+      return reply.code(201).send(await bookOnce(context, user, body, key));
     },
   );
 

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { DAY, HOUR } from '../../rules/time.js';
 import { after } from '../core/clock.js';
 import { hashOf, newId } from '../core/ids.js';
@@ -37,18 +38,36 @@ function recordUse(db, tokenHash, session, now) {
   );
 }
 
-/** Who holds this token, or null. `vetId` is their vet profile's id, if they have one. */
-export async function userOfToken({ db, clock, config }, token) {
-  const now = clock.now();
-  const tokenHash = hashOf(token);
-  const session = await db.one(
-    `SELECT u.id, u.email, u.role, u.deletion_requested_at IS NOT NULL AS being_deleted,
-       s.device_id, s.last_auth_at, s.last_used_at, s.awaiting_first_use,
+async function findSessions({ db, clock }, tokenHashes) {
+  const rows = await db.query(
+    `SELECT s.token_hash, s.device_id, s.last_auth_at, s.last_used_at, s.awaiting_first_use,
+       u.id, u.email, u.role, u.deletion_requested_at IS NOT NULL AS being_deleted,
        (SELECT id FROM vets WHERE u.role = 'vet' AND user_id = u.id) AS vet_id
      FROM sessions s JOIN users u ON u.id = s.user_id
-     WHERE s.token_hash = $1 AND s.expires_at > $2`,
-    [tokenHash, now],
+     WHERE s.token_hash = ANY ($1) AND s.expires_at > $2`,
+    [tokenHashes, clock.now()],
   );
+  const sessions = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => sessions.get(tokenHash));
+}
+
+const lookUps = new WeakMap();
+
+/** Requests that arrive together share one query. Nothing is cached, so a sign-out holds at once. */
+function findSession(context, tokenHash) {
+  if (!lookUps.has(context)) {
+    const options = { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate };
+    lookUps.set(context, new DataLoader((hashes) => findSessions(context, hashes), options));
+  }
+  return lookUps.get(context).load(tokenHash);
+}
+
+/** Who holds this token, or null. `vetId` is their vet profile's id, if they have one. */
+export async function userOfToken(context, token) {
+  const { db, clock, config } = context;
+  const now = clock.now();
+  const tokenHash = hashOf(token);
+  const session = await findSession(context, tokenHash);
   if (!session) return null;
   if (session.awaitingFirstUse || now - session.lastUsedAt >= RECORD_USE_EVERY) {
     await recordUse(db, tokenHash, session, now);

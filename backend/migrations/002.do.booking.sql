@@ -140,7 +140,6 @@ CREATE TABLE free_slots (
   local_date date NOT NULL,
   -- The same within local_date, for a search by date.
   previous_that_day_at timestamptz NOT NULL,
-  utc_offset_minutes smallint NOT NULL,
   city_key text COLLATE "C" NOT NULL,
   PRIMARY KEY (vet_id, start_at)
 );
@@ -153,4 +152,11 @@ CREATE INDEX ON free_slots (local_date, start_at, vet_id, previous_that_day_at);
 CREATE TABLE free_slot_horizons (
   vet_id uuid PRIMARY KEY REFERENCES vets ON DELETE CASCADE,
   complete_until timestamptz NOT NULL
+);
+
+-- The cities that have a listed vet, kept for suggestions.
+CREATE TABLE cities (
+  city_key text COLLATE "C" PRIMARY KEY,
+  city text NOT NULL,
+  vets integer NOT NULL
 );

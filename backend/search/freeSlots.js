@@ -18,8 +18,8 @@ export function freeSlotRows(diary, now) {
   let previousAt = 0;
   for (const { date, slots } of freeSlotsByDay(diary, { from: Number(now), to: horizonAt(now) })) {
     let previousThatDayAt = 0;
-    for (const { startAt, utcOffsetMinutes } of slots) {
-      rows.push({ startAt, previousAt, previousThatDayAt, localDate: date, utcOffsetMinutes });
+    for (const { startAt } of slots) {
+      rows.push({ startAt, previousAt, previousThatDayAt, localDate: date });
       previousAt = previousThatDayAt = startAt;
     }
   }
@@ -32,24 +32,20 @@ const storeRows = (tx, { vetId, cityKey }, rows, { from, to }) =>
     `WITH gone AS (
        DELETE FROM free_slots
        WHERE vet_id = $1 AND start_at BETWEEN $2 AND $3 AND start_at <> ALL ($4::timestamptz[]))
-     INSERT INTO free_slots (start_at, previous_at, previous_that_day_at, local_date,
-       utc_offset_minutes, vet_id, city_key)
-     SELECT *, $1::uuid, $9::text
-     FROM unnest($4, $5::timestamptz[], $6::timestamptz[], $7::date[], $8::smallint[])
-     EXCEPT SELECT start_at, previous_at, previous_that_day_at, local_date,
-       utc_offset_minutes, vet_id, city_key
+     INSERT INTO free_slots (start_at, previous_at, previous_that_day_at, local_date, vet_id, city_key)
+     SELECT *, $1::uuid, $8::text
+     FROM unnest($4, $5::timestamptz[], $6::timestamptz[], $7::date[])
+     EXCEPT SELECT start_at, previous_at, previous_that_day_at, local_date, vet_id, city_key
      FROM free_slots WHERE vet_id = $1 AND start_at BETWEEN $2 AND $3
      ON CONFLICT (vet_id, start_at) DO UPDATE SET
        previous_at = excluded.previous_at, previous_that_day_at = excluded.previous_that_day_at,
-       local_date = excluded.local_date, utc_offset_minutes = excluded.utc_offset_minutes,
-       city_key = excluded.city_key`,
+       local_date = excluded.local_date, city_key = excluded.city_key`,
     [
       ...[vetId, new Date(from), new Date(to)],
       rows.map((row) => isoInstant(row.startAt)),
       rows.map((row) => isoInstant(row.previousAt)),
       rows.map((row) => isoInstant(row.previousThatDayAt)),
       rows.map((row) => row.localDate),
-      rows.map((row) => row.utcOffsetMinutes),
       cityKey,
     ],
   );

@@ -31,6 +31,7 @@ export const lockVet = (tx, id) =>
 
 /** Saves changes to a vet's row and tells the domains that depend on it. */
 export async function saveVet(tx, id, changes) {
-  await tx.update('vets', id, changes);
-  await tx.emit('vet.changed', { vetId: id });
+  const before = await tx.one('SELECT city_key FROM vets WHERE id = $1 FOR NO KEY UPDATE', [id]);
+  const { cityKey } = await tx.update('vets', id, changes);
+  await tx.emit('vet.changed', { vetId: id, cityKeys: [before.cityKey, cityKey] });
 }
