@@ -25,8 +25,8 @@ function turningPoints(visit, now) {
 }
 
 function isOutdated({ endpointName, data, fulfilledTimeStamp: readAt }, now) {
-  const visits = (data && VISITS_IN[endpointName]?.(data)) ?? [];
-  return visits
+  if (!data || !(endpointName in VISITS_IN)) return false;
+  return VISITS_IN[endpointName](data)
     .flatMap((visit) => turningPoints(visit, now))
     .some((point) => point > readAt - CLOCK_TOLERANCE && point <= now);
 }

@@ -25,11 +25,8 @@ const LOOKS = {
 function linesOf({ visit, vetName }, role) {
   const vet = role === 'owner' && vetName;
   if (!visit) return [vet];
-  const deviceTime = formatDeviceTime(visit);
-  return [
-    [visit.petName, vet].filter(Boolean).join(' with '),
-    `${formatDayAndTime(visit)}${deviceTime ? ` (${deviceTime})` : ''}`,
-  ];
+  const who = [visit.petName, vet].filter(Boolean).join(' with ');
+  return [who, formatDayAndTime(visit), formatDeviceTime(visit)];
 }
 
 /** What a notice says, without a frame. `children` go under its text. */

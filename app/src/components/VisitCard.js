@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { layout } from '../styles/layout';
 import { colors, space, tones } from '../styles/theme';
@@ -11,6 +11,8 @@ import { DetailRow } from './DetailRow';
 import { Pill } from './Pill';
 import { StatusPill } from './StatusPill';
 import { Text } from './Text';
+
+const FITS_STATUS_BESIDE_NAME = 360;
 
 const FINER_STATUSES = {
   expired: { title: 'Expired', icon: 'timer-sand-complete', tone: 'muted' },
@@ -46,28 +48,35 @@ export function VisitSummary({ visit }) {
   const type = VISIT_TYPE_LOOK[visit.visitType];
   const deviceTime = formatDeviceTime(visit);
   const move = moveSentence(visit);
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = width / fontScale < FITS_STATUS_BESIDE_NAME;
 
   return (
     <>
       <View style={styles.top}>
         <Avatar {...heading.avatar} />
-        <View style={styles.heading}>
-          <View style={styles.names}>
-            <Text variant="strong">{heading.name}</Text>
-            <DetailRow icon={heading.icon} color={colors.secondary}>
-              {heading.with}
-            </DetailRow>
+        <View style={layout.fill}>
+          <View style={styles.nameLine}>
+            <Text variant="strong" style={layout.fill}>
+              {heading.name}
+            </Text>
+            {!isCramped && <VisitStatus visit={visit} />}
           </View>
-          <VisitStatus visit={visit} />
+          <DetailRow icon={heading.icon} color={colors.secondary}>
+            {heading.with}
+          </DetailRow>
         </View>
       </View>
       <View style={styles.details}>
-        <DetailRow icon="calendar">{formatDay(visit)}</DetailRow>
-        <DetailRow icon="clock-outline">
+        <DetailRow icon="calendar" color={colors.heading}>
+          {formatDay(visit)}
+        </DetailRow>
+        <DetailRow icon="clock-outline" color={colors.heading}>
           {formatTime(visit)}
-          {deviceTime && ` (${deviceTime})`}
         </DetailRow>
         <DetailRow icon={type.icon}>{type.label}</DetailRow>
+        {deviceTime && <DetailRow icon="earth">{deviceTime}</DetailRow>}
+        {isCramped && <VisitStatus visit={visit} />}
       </View>
       {move && <Caution icon="swap-horizontal">{move}</Caution>}
       {role === 'owner' && isOpen(visit) && !visit.vet.listed && (
@@ -89,8 +98,6 @@ export function VisitCard({ visit }) {
 
 const styles = StyleSheet.create({
   top: { ...layout.row, gap: space.gap },
-  // The status drops below the names when they would be squeezed.
-  heading: { ...layout.wrap, flex: 1, alignItems: 'flex-start', rowGap: space.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  nameLine: { ...layout.row, alignItems: 'flex-start' },
   details: { ...layout.wrap, columnGap: space.gap, rowGap: space.xs },
 });

@@ -3,11 +3,12 @@ import { getPermissionsAsync } from 'expo-notifications';
 import { HOUR, MINUTE } from '../../../rules/time.js';
 import { api } from '../api/api';
 import { useGetVisitQuery } from '../api/appointments';
+import { useCountUnreadNoticesQuery } from '../api/notices';
+import { useGetMeQuery } from '../api/users';
 import { selectToken } from '../store/session';
 import { fakeSockets } from '../testing/fakeSockets';
 import { OWNER, page, refuse, renderScreen, VET } from '../testing/render';
 import { noticeOf, startAtNoon, visitFor, wait } from '../testing/visits';
-import { useGetMeQuery } from '../api/users';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useWatchVets } from './useWatchVets';
 
@@ -35,6 +36,7 @@ async function connect({ user = OWNER, notices = [] } = {}) {
   const onChange = jest.fn();
   function Member() {
     useGetMeQuery();
+    useCountUnreadNoticesQuery();
     useGetVisitQuery('biscuit');
     useWatchVets(['vet-1'], onChange);
     const banner = useLiveUpdates();

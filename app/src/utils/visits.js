@@ -1,5 +1,5 @@
 import { hasExpired } from '../../../rules/transitions.js';
-import { formatDayAndTime } from './time';
+import { dateOf, formatDate, formatDayAndTime, formatTime } from './time';
 
 export const VISIT_TYPE_LOOK = {
   clinic: { label: 'In clinic', icon: 'hospital-building' },
@@ -17,11 +17,17 @@ export function shownStatus(visit) {
   return visit.movedToId ? 'moved' : visit.status;
 }
 
+/** "Fri 29 Jan at 14:30", for the middle of a sentence. */
+export const formatInSentence = (moment) =>
+  `${formatDate(dateOf(moment))} at ${formatTime(moment)}`;
+
 /** Which time stands while a move waits for the vet, or null when there is no move. */
 export function moveSentence({ replaces, replacement }) {
-  if (replaces) return `${formatDayAndTime(replaces)} stands until this new time is confirmed.`;
+  if (replaces) {
+    return `The visit on ${formatInSentence(replaces)} stands until this new time is confirmed.`;
+  }
   if (replacement) {
-    return `This time stands until the move to ${formatDayAndTime(replacement)} is confirmed.`;
+    return `This time stands until the move to ${formatInSentence(replacement)} is confirmed.`;
   }
   return null;
 }

@@ -3,7 +3,7 @@ import { useGetDiaryQuery } from '../../api/appointments';
 import { Screen } from '../../components/Screen';
 import { PastVisits, VisitTabs } from '../visits/VisitList';
 import { DiaryList } from './DiaryList';
-import { unmarkedRows, upcomingRows } from './diaryRows';
+import { todayRows, unmarkedRows, upcomingRows } from './diaryRows';
 import { ListingNote, useListingProblem } from './ListingNote';
 
 const LISTS = {
@@ -13,6 +13,15 @@ const LISTS = {
       icon: 'calendar-blank-outline',
       title: 'No upcoming visits',
       message: 'New requests appear here the moment an owner books.',
+    },
+  },
+  // Under a long queue of requests, today would otherwise be many screens down.
+  today: {
+    rowsOf: todayRows,
+    empty: {
+      icon: 'calendar-today',
+      title: 'No visits left today',
+      message: 'Requests and later visits are under Upcoming.',
     },
   },
   unmarked: {
@@ -30,6 +39,7 @@ function tabsFor(diary) {
   const toMark = count ? `To mark (${count}${diary.moreUnmarked ? '+' : ''})` : 'To mark';
   return [
     { value: 'upcoming', label: 'Upcoming' },
+    { value: 'today', label: 'Today' },
     { value: 'unmarked', label: toMark },
     { value: 'past', label: 'Past' },
   ];

@@ -9,13 +9,17 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { VisitSummary } from '../../components/VisitCard';
 import { layout } from '../../styles/layout';
-import { size, space, tones } from '../../styles/theme';
+import { size, space, tones, widths } from '../../styles/theme';
 import { lacksVideoLink, nameOfVisit } from '../../utils/visits';
 import { DecisionButtons, decisionsOn } from '../visits/DecisionButtons';
 
 function Controls({ visit, actions, locked, justChanged }) {
   if (decisionsOn(visit).length > 0) {
-    return <DecisionButtons visit={visit} actions={actions} small disabled={locked} />;
+    return (
+      <View style={styles.decisions}>
+        <DecisionButtons visit={visit} actions={actions} small disabled={locked} />
+      </View>
+    );
   }
   if (lacksVideoLink(visit)) {
     return (
@@ -35,7 +39,7 @@ function Controls({ visit, actions, locked, justChanged }) {
     );
   }
   return justChanged ? (
-    <View style={styles.told}>
+    <View role="status" aria-live="polite" style={styles.told}>
       <DetailRow icon="check">{visit.owner.displayName} has been told.</DetailRow>
     </View>
   ) : null;
@@ -73,6 +77,7 @@ export function DiaryCard({ row, holding, actions }) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
+  decisions: { alignSelf: 'flex-end', width: '100%', maxWidth: widths.dialog },
   flag: { ...layout.wrap, justifyContent: 'space-between' },
   told: { minHeight: size.touch, justifyContent: 'center' },
 });

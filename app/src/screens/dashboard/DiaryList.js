@@ -13,7 +13,8 @@ import { useSteadyRows } from './useSteadyRows';
 /** The rows that `rowsOf` makes of the diary, with their actions. */
 export function DiaryList({ query, rowsOf, header, empty }) {
   const { currentData: diary, fulfilledTimeStamp: readAt } = query;
-  const actions = useVisitActions();
+  // A toast would hide the next visit's buttons; the card says what happened.
+  const actions = useVisitActions({ quiet: true });
   const liveRows = useMemo(() => (diary ? rowsOf(diary, readAt) : []), [diary, readAt, rowsOf]);
   const { rows, holding } = useSteadyRows(liveRows, actions.engaged);
   const column = useScreenColumn();

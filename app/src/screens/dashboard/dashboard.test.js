@@ -66,6 +66,9 @@ test('puts every request first, however far ahead, then today, the week and late
     ...['Waiting for you (1)', 'Ace', 'Today (2)', 'Bo', 'Cleo'],
     ...['Next 7 days (1)', 'Dot', 'Later (1)', 'Eli'],
   ]);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+  expect(outline()).toEqual(['Bo', 'Cleo']);
 });
 
 test("takes today from the clinic's calendar, not the device's", async () => {
@@ -125,7 +128,8 @@ test('lists the visits still to be marked', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'To mark (1)' }));
   fireEvent.press(button(/^Complete: Ace/));
   expect(await screen.findByText('Completed')).toBeVisible();
-  expect(await screen.findByText('Nothing to mark')).toBeVisible();
+  await wait(HELD_AFTER_ACTING + 100);
+  expect(screen.getByText('Nothing to mark')).toBeVisible();
 });
 
 test('sends a vet without hours to set them', async () => {

@@ -26,8 +26,18 @@ const SECTIONS = [
 const rowOf = (visit) => ({ id: visit.id, visit });
 
 /** Today keeps its finished visits until they are marked, so none vanishes as it runs over. */
-export function upcomingRows({ upcoming, unmarked }, now) {
-  const visits = [...unmarked.filter((visit) => isBeyond(-1, visit, now)).reverse(), ...upcoming];
+const fromTodayOn = ({ upcoming, unmarked }, now) => [
+  ...unmarked.filter((visit) => isBeyond(-1, visit, now)).reverse(),
+  ...upcoming,
+];
+
+export const todayRows = (diary, now) =>
+  fromTodayOn(diary, now)
+    .filter((visit) => !isBeyond(0, visit, now))
+    .map(rowOf);
+
+export function upcomingRows(diary, now) {
+  const visits = fromTodayOn(diary, now);
   if (visits.length === 0) return [];
   return SECTIONS.flatMap(({ id, heading, none }) => {
     const rows = visits.filter((visit) => sectionOf(visit, now) === id).map(rowOf);

@@ -1,14 +1,15 @@
 import { useEffect, useState } from 'react';
 import { SECOND } from '../../../../rules/time.js';
 
-export const HELD_AFTER_ACTING = 5 * SECOND;
+export const HELD_AFTER_ACTING = 8 * SECOND;
 export const LOCKED_AFTER_MOVING = SECOND;
 
-/** The index of the first row that is not where it was, or that has changed size. */
+/** All that decides which row this is and how tall. */
+const shapeOf = ({ id, visit } = {}) =>
+  [id, visit?.revision, visit?.actions, visit?.replacement?.id].join();
+
 function firstMoved(before, after) {
-  const isSame = (row, index) =>
-    row.id === after[index]?.id && row.visit?.status === after[index].visit?.status;
-  const index = before.findIndex((row, at) => !isSame(row, at));
+  const index = before.findIndex((row, at) => shapeOf(row) !== shapeOf(after[at]));
   return index === -1 ? null : index;
 }
 

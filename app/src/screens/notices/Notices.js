@@ -20,13 +20,10 @@ const NO_NOTICES = {
 
 function NoticeRow({ notice, onPress }) {
   return (
-    <Card onPress={onPress} style={[layout.row, !notice.read && styles.unread]}>
+    <Card onPress={onPress} style={layout.row}>
       <NoticeSummary notice={notice}>
         <Text variant="caption" style={styles.sent}>
-          Sent{' '}
-          {formatTimestamp(notice.createdAt).replace(/^(Today|Yesterday)/, (day) =>
-            day.toLowerCase(),
-          )}
+          Sent: {formatTimestamp(notice.createdAt)}
         </Text>
       </NoticeSummary>
       {!notice.read && <View role="img" aria-label="Unread" accessible style={styles.dot} />}
@@ -67,8 +64,7 @@ export default function Notices() {
 }
 
 const styles = StyleSheet.create({
-  unread: { backgroundColor: colors.meadow },
-  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary },
+  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.danger },
   sent: { marginTop: space.xs },
   markAll: { marginRight: space.sm },
 });

@@ -12,8 +12,7 @@ import { Dialog } from '../../components/Dialog';
 import { TextField } from '../../components/form/TextField';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useServerForm } from '../../hooks/useServerForm';
-import { formatDayAndTime } from '../../utils/time';
-import { nameOfVisit } from '../../utils/visits';
+import { formatInSentence, nameOfVisit } from '../../utils/visits';
 
 const NO_INPUT = record({});
 const REASON = { name: 'reason', label: 'Reason', multiline: true, limit: MAX_REASON_LENGTH };
@@ -27,7 +26,7 @@ const LINK = {
 };
 
 function whatElseHappens({ replaces, replacement }) {
-  if (replaces) return ` The confirmed visit (${formatDayAndTime(replaces)}) still stands.`;
+  if (replaces) return ` The visit on ${formatInSentence(replaces)} still stands.`;
   return replacement ? ' The request to move it is cancelled too.' : '';
 }
 
@@ -38,11 +37,12 @@ const QUESTIONS = {
     schema: confirmSchema,
     field: { ...LINK, optional: true, hint: 'You can also add it later.' },
   }),
-  'set-video-link': () => ({
+  'set-video-link': (visit) => ({
     title: 'Video link',
     confirmTitle: 'Send link',
     schema: videoLinkSchema,
     field: LINK,
+    initialText: visit.videoLink,
   }),
   decline: (visit) => ({
     title: 'Decline this request?',
@@ -82,10 +82,8 @@ const QUESTIONS = {
 /** Asks before an action, and for what the action needs. */
 export function ActionDialog({ action, visit, onSubmit, onClose }) {
   const role = useCurrentUser()?.role;
-  const { schema, field, more = '', ...dialog } = QUESTIONS[action](visit, role);
-  const defaultValues = field
-    ? { [field.name]: field.name === LINK.name ? (visit.videoLink ?? '') : '' }
-    : {};
+  const { schema, field, initialText, more = '', ...dialog } = QUESTIONS[action](visit, role);
+  const defaultValues = field ? { [field.name]: initialText ?? '' } : {};
   const form = useServerForm({ schema, defaultValues, onSubmit });
 
   return (
@@ -106,7 +104,7 @@ export function CutoffDialog({ visit, onClose }) {
   return (
     <Dialog
       title={MESSAGES.cancelCutoff}
-      message="This visit is less than 2 hours away, so it can't be cancelled or moved in the app."
+      message="From 2 hours before it starts, a visit can't be cancelled or moved in the app."
       cancelTitle="Close"
       onCancel={onClose}
     >

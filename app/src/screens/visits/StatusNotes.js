@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CallButton } from '../../components/CallButton';
 import { Callout } from '../../components/Callout';
-import { formatDayAndTime } from '../../utils/time';
-import { isOpen, moveSentence, shownStatus } from '../../utils/visits';
+import { formatInSentence, isOpen, moveSentence, shownStatus } from '../../utils/visits';
 
 function waitingNote(visit, role) {
-  const deadline = formatDayAndTime({ ...visit, startAt: visit.expiresAt });
+  const deadline = formatInSentence({ ...visit, startAt: visit.expiresAt });
   if (role === 'vet') {
     return {
       tone: 'waiting',
       title: 'Waiting for your answer',
-      message: `Unanswered, it expires: ${deadline}.`,
+      message: `This request expires on ${deadline}.`,
     };
   }
   return {

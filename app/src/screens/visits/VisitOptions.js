@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { epochOf } from '../../../../rules/time.js';
 import { useReadCalendarFileMutation } from '../../api/appointments';
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import { useFlash } from '../../hooks/useFlash';
 import { layout } from '../../styles/layout';
 import { saveCalendarFile } from '../../utils/saveCalendarFile';
@@ -61,6 +62,11 @@ export function VisitOptions({ visit, role, actions }) {
           onPress={() => actions.ask('cancel', visit)}
         />
       )}
+      {role === 'owner' && visit.status === 'confirmed' && visit.actions.includes('cancel') && (
+        <Text variant="detail" center style={styles.hint}>
+          You can cancel or move this visit up to 2 hours before it starts.
+        </Text>
+      )}
     </View>
   );
 }
@@ -86,5 +92,6 @@ export function BookAgain({ visit: { vet, pet } }) {
 
 const styles = StyleSheet.create({
   options: { ...layout.wrap, alignItems: 'stretch' },
+  hint: { width: '100%' },
   option: { flexGrow: 1, flexBasis: 160 },
 });

@@ -14,8 +14,8 @@ const DONE = {
 
 const CUTOFF = 'cutoff';
 
-/** What can be done to visits from one screen, which draws `dialog`. */
-export function useVisitActions() {
+/** What can be done to visits from one screen, which draws `dialog`. `quiet` reports no success. */
+export function useVisitActions({ quiet } = {}) {
   const [actOnVisit] = useActOnVisitMutation();
   const flash = useFlash();
   const [question, setQuestion] = useState(null);
@@ -28,7 +28,7 @@ export function useVisitActions() {
     try {
       const answer = await actOnVisit({ ...input, visitId: visit.id, action }).unwrap();
       setAnswers((all) => ({ ...all, [visit.id]: answer }));
-      flash.success(DONE[action]);
+      if (!quiet) flash.success(DONE[action]);
     } finally {
       setRunning(({ [visit.id]: finished, ...others }) => others);
     }

@@ -108,10 +108,13 @@ describe('an owner', () => {
 
   const today = { id: 'other', startAt: '2027-01-28T16:00:00Z', utcOffsetMinutes: 0 };
   test.each([
-    [{ replacement: today }, 'This time stands until the move to Today, 16:00 is confirmed.'],
+    [
+      { replacement: today },
+      'This time stands until the move to Thu 28 Jan at 16:00 is confirmed.',
+    ],
     [
       { status: 'requested', replaces: today },
-      'Today, 16:00 stands until this new time is confirmed.',
+      'The visit on Thu 28 Jan at 16:00 stands until this new time is confirmed.',
     ],
     [{ vet: { listed: false } }, 'This vet is no longer listed'],
     [{ status: 'declined', declineReason: 'Away that day' }, 'Away that day'],
