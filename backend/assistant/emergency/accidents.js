@@ -15,7 +15,7 @@ export const ACCIDENTS = [
     when: `choking, choked, chocking, chocked, choke on, strangl*, suffocat*, heimlich,
       stuck/lodged/wedged/caught/jammed ... throat/windpipe/airway/mouth,
       pawing/clawing ... mouth/throat/face
-        + gag*/panic*/frantic*/cough*/noise*/bone/BREATHE/DROOLING,
+        + gag*/panic*/frantic*/cough*/noise*/bone/blue/BREATHE/DROOLING,
       collar/cord/rope/string/leash ~ around ... neck + caught/tangled/twisted/hanging`,
   },
   { topic: 'poisoning', except: ['bird', ...SMALL_PETS], when: 'GRAPES + TOOK/TRACES' },
