@@ -6,8 +6,12 @@ import { savedSchedule } from '../../testing/vetAccount';
 import { addDays, formatDate, today } from '../../utils/time';
 import Availability from './Availability';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+jest.mock('../../hooks/useDebounced', () => ({ useDebounced: (value) => value }));
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
 
 /** Turns the platform's own picker to a local date and time. */
 async function pick(label, dateTime) {
