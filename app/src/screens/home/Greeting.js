@@ -7,6 +7,8 @@ import { bannerGradient, colors, radius, space } from '../../styles/theme';
 import { partOfDay } from '../../utils/slots';
 import { dateOf, formatDate, formatDay, onDevice } from '../../utils/time';
 
+const greeting = () => `Good ${partOfDay(onDevice(Date.now()))}`;
+
 function newsOf(visit) {
   if (!visit) return 'See real free times and book in seconds.';
   const day = formatDay(visit);
@@ -26,7 +28,7 @@ export function Greeting({ nextVisit, onFindVet }) {
       style={[styles.banner, isWide && styles.roomy]}
     >
       <Text variant="headline" heading={2} color={colors.onPrimary}>
-        Good {partOfDay(onDevice(new Date()))}
+        {greeting()}
       </Text>
       <Text color={colors.onPrimary}>{newsOf(nextVisit)}</Text>
       <Button

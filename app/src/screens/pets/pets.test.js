@@ -1,0 +1,114 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { api } from '../../api/api';
+import {
+  BISCUIT,
+  ownerRoutes,
+  slotAt,
+  startOnThursdayMorning,
+  tap,
+  type,
+  visitAt,
+} from '../../testing/ownerPath';
+import { NO_CONNECTION, page, refuse, renderScreen, VET } from '../../testing/render';
+import PetDetail from './PetDetail';
+import PetEditor from './PetEditor';
+
+startOnThursdayMorning();
+const params = { petId: 'biscuit' };
+const SAVE = 'PATCH /pets/v1/biscuit';
+const open = (Screen, routes, options) =>
+  renderScreen(Screen, { params, routes: ownerRoutes(routes), ...options });
+
+describe('Pet Editor', () => {
+  test('a new pet needs a name and a species, and says so at each field', async () => {
+    const { server } = await open(PetEditor, {}, { params: undefined });
+    await type('Weight in kg', 'heavy');
+    await tap('Save');
+
+    await screen.findByText("Enter your pet's name.");
+    expect(screen.getByText('Choose a species.')).toBeOnTheScreen();
+    expect(screen.getByText(/Weight in kg must be a number/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Weight in kg')).toHaveDisplayValue('heavy');
+    expect(server.sent('POST /pets/v1')).toEqual([]);
+  });
+
+  test('saves a decimal comma, an unfinished list entry, and an estimate in place of the birth date', async () => {
+    const { server, navigated } = await open(PetEditor, { [SAVE]: BISCUIT });
+    await type('Weight in kg', '8,5');
+    await type('Conditions', 'Arthritis');
+    await tap('Not sure? Estimate the age');
+    await type('Estimated age in years', '4');
+    await tap('Save');
+
+    await waitFor(() => expect(navigated).toEqual([{ name: 'PetDetail', params }]));
+    expect(server.sent(SAVE)[0].body).toMatchObject({
+      weightKg: 8.5,
+      allergies: ['Chicken'],
+      conditions: ['Arthritis'],
+      birthDate: null,
+      estimatedAgeYears: 4,
+    });
+  });
+
+  test('a failed save keeps what was typed, and leaving asks first', async () => {
+    await open(PetEditor, { [SAVE]: NO_CONNECTION });
+    await type('Name', 'Sir Biscuit');
+    await tap('Save');
+    await screen.findByText(/couldn't reach the server/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sir Biscuit');
+
+    await tap('Back');
+    await screen.findByText('Discard your changes?');
+  });
+
+  test('Delete asks first, and says why a pet with an upcoming visit stays', async () => {
+    const DELETE = 'DELETE /pets/v1/biscuit';
+    const { server, navigation } = await open(PetEditor, {
+      [DELETE]: refuse(409, 'has_upcoming_visits', 'Cancel that first.'),
+    });
+    await type('Name', 'Unsaved');
+    await tap('Delete pet');
+    expect(server.sent(DELETE)).toEqual([]);
+    await tap(/^Delete$/);
+    await screen.findByText('Cancel that first.');
+
+    server.routes[DELETE] = null;
+    await tap(/^Delete$/);
+    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
+  });
+});
+
+describe('Pet Detail', () => {
+  test('shows the record and the visits, and carries the pet into search', async () => {
+    const { navigated } = await open(PetDetail, {
+      'GET /appointments/v1': ({ params: { scope, petId } }) =>
+        page(scope === 'upcoming' && petId === 'biscuit' ? [visitAt(slotAt('09:30', 1))] : []),
+    });
+    for (const text of [
+      'Dog · Beagle',
+      '4 years',
+      '11.5 kg',
+      'Chicken',
+      'Tomorrow',
+      'No past visits.',
+    ]) {
+      await screen.findByText(text);
+    }
+    await tap('Book a visit');
+    expect(navigated).toEqual([
+      { name: 'VetSearch', params: { petId: 'biscuit', species: 'dog' } },
+    ]);
+  });
+
+  test('a vet only reads, and loses the details when the visit is cancelled', async () => {
+    const { server, store } = await open(PetDetail, {}, { user: VET });
+    await screen.findByText('Chicken');
+    expect(screen.queryByRole('button', { name: /Edit|Book a visit/ })).toBeNull();
+    expect(server.sent('GET /pets/v1')).toEqual([]);
+
+    server.routes['GET /pets/v1/biscuit'] = refuse(404, 'not_found', 'No such pet.');
+    await act(async () => store.dispatch(api.util.invalidateTags(['Appointment'])));
+    await screen.findByText('Not available');
+    expect(screen.queryByText('Chicken')).toBeNull();
+  });
+});
