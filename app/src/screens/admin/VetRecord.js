@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.page,
   },
-  document: { aspectRatio: 4 / 3, marginVertical: space.sm },
+  document: { height: 280, marginVertical: space.sm },
 });
