@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, size } from '../../styles/theme';
 import { formatDate, formatWith } from '../../utils/time';
 import { Text } from '../Text';
@@ -14,6 +14,7 @@ function countTimes(free) {
 
 /** The calendar's `dayComponent`. A day outside the booking window has no `marking`. */
 export function DayCell({ date: { dateString, day }, marking, onPress }) {
+  const isNarrow = useWindowDimensions().width < 375;
   const number = day === 1 ? formatWith(dateString, { day: 'numeric', month: 'short' }) : day;
   if (!marking) {
     return (
@@ -38,7 +39,7 @@ export function DayCell({ date: { dateString, day }, marking, onPress }) {
       <Text variant={free > 0 ? 'label' : 'detail'} color={ink} {...TEXT}>
         {number}
       </Text>
-      <Text variant="caption" color={ink} {...TEXT} style={styles.count}>
+      <Text variant="caption" color={ink} {...TEXT} style={isNarrow && styles.smallCount}>
         {free > 0 ? `${free} free` : 'none'}
       </Text>
     </Touchable>
@@ -58,5 +59,5 @@ const styles = StyleSheet.create({
   },
   open: { backgroundColor: colors.meadow },
   selected: { backgroundColor: colors.primary },
-  count: { letterSpacing: -0.3 },
+  smallCount: { fontSize: 11, letterSpacing: -0.4 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Week from 'react-native-calendars/src/expandableCalendar/week';
+import { useIsWide } from '../../hooks/useIsWide';
 import { layout } from '../../styles/layout';
 import { calendarTheme, colors, space } from '../../styles/theme';
 import { addDays, FIRST_WEEKDAY, formatWeekday } from '../../utils/time';
@@ -12,12 +13,13 @@ const weekOf = (date) => addDays(date, -WEEKDAYS.indexOf(new Date(date).getUTCDa
 
 /** The booking window as rows of weeks, since a month's page would hide half of it at its end. */
 export function DayPicker({ days, value, onChange }) {
+  const isWide = useIsWide();
   const weeks = [...new Set(days.map(({ date }) => weekOf(date)))];
   const markings = Object.fromEntries(
     days.map(({ date, slots }) => [date, { free: slots.length, selected: date === value }]),
   );
   return (
-    <View role="radiogroup" aria-label="Day" style={styles.calendar}>
+    <View role="radiogroup" aria-label="Day" style={!isWide && styles.calendar}>
       <View aria-hidden style={styles.weekdays}>
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="detail" color={colors.heading} center style={layout.fill}>

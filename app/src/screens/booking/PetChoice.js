@@ -23,7 +23,7 @@ export function PetChoice({ form, pets }) {
           icon="plus"
           title="Add a pet"
           onPress={addPet}
-          style={{ position: 'absolute', right: 0, top: -space.md }}
+          style={{ position: 'absolute', right: 0, top: -space.gap }}
         />
       )}
     </ChoiceField>

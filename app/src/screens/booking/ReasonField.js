@@ -5,6 +5,7 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { TextField } from '../../components/form/TextField';
 import { useField } from '../../components/form/useField';
 import { layout } from '../../styles/layout';
+import { space } from '../../styles/theme';
 
 const QUICK_REASONS = ['Check-up', 'Vaccination', 'Unwell'];
 const LEADING_REASON = new RegExp(`^(${QUICK_REASONS.join('|')})(?:[.,:]\\s*|\\s*$)`);
@@ -28,6 +29,7 @@ export function ReasonField({ form }) {
             title={reason}
             selected={reason === chosen}
             onPress={() => choose(reason)}
+            style={{ paddingHorizontal: space.gap }}
           />
         ))}
       </View>
