@@ -17,7 +17,8 @@ export const WEEKDAYS = [
 ];
 
 /** Milliseconds since 1970, from a Date, an ISO string or the same. */
-export const epochOf = (instant) => new Date(instant).getTime();
+export const epochOf = (instant) =>
+  typeof instant === 'string' ? Date.parse(instant) : Number(instant);
 
 /** The `YYYY-MM-DD` date on which an instant falls, at an offset from UTC. */
 export const dateAt = (instant, utcOffsetMinutes = 0) =>

@@ -24,7 +24,7 @@ async function take(tx, visit, party, action, input) {
 }
 
 export async function act(tx, user, id, action, input = {}) {
-  await tx.query(
+  tx.queue(
     `SELECT FROM vets WHERE id = (SELECT vet_id FROM appointments WHERE id = $1) FOR NO KEY UPDATE`,
     [id],
   );

@@ -54,14 +54,15 @@ const INSERT_REQUEST = `
     RETURNING *)
   ${withParties('SELECT * FROM made')}`;
 
-async function insertRequest(tx, visit) {
-  const warnAt = visit.startAt - CANCEL_CUTOFF;
+async function insertRequest(tx, { id, ownerId, wanted, slot, timezone, standing, withdrawn }) {
+  const warnAt = slot.startAt - CANCEL_CUTOFF;
   const row = await tx.one(INSERT_REQUEST, [
-    ...[visit.id, visit.vetId, visit.ownerId, visit.petId],
-    ...[new Date(visit.startAt), new Date(visit.endAt), visit.timezone],
-    ...[visit.visitType, visit.reason, new Date(visit.expiresAt), visit.replacesId],
+    ...[id, wanted.vetId, ownerId, wanted.petId],
+    ...[new Date(slot.startAt), new Date(slot.endAt), timezone, wanted.visitType, wanted.reason],
+    new Date(Math.min(slot.startAt, standing?.startAt ?? Infinity)),
+    (standing ?? withdrawn)?.id,
     warnAt > tx.now ? new Date(warnAt) : null,
-    ...[visit.idempotencyKey, visit.requestHash, tx.now],
+    ...[wanted.idempotencyKey, wanted.requestHash, tx.now],
   ]);
   if (!row) throw new Refusal('open_request_limit', MESSAGES.openRequestLimit);
   return visitOf(row);
@@ -70,26 +71,24 @@ async function insertRequest(tx, visit) {
 /** Books a visit as Requested. Everything is checked here, under the locks, whatever the app saw. */
 export async function book(tx, owner, wanted) {
   const id = newId();
-  found(await lockOwnPet(tx, owner.id, wanted.petId), 'pet');
-  await lockVet(tx, wanted.vetId);
+  // Sent together, and run in this order.
+  const [pet, , diaryBefore] = await Promise.all([
+    lockOwnPet(tx, owner.id, wanted.petId),
+    lockVet(tx, wanted.vetId),
+    loadDiary(tx, wanted.vetId, tx.now),
+  ]);
+  found(pet, 'pet');
   const { standing, withdrawn } = wanted.replacesId ? await planMove(tx, owner, wanted) : {};
   if (withdrawn) await cancelAsMoved(tx, withdrawn, 'owner', id);
 
-  const diary = await loadDiary(tx, wanted.vetId, tx.now);
+  const diary = withdrawn ? await loadDiary(tx, wanted.vetId, tx.now) : diaryBefore;
   found(diary?.listed, 'vet');
   const startAt = epochOf(wanted.startAt);
   const slot = { startAt, endAt: startAt + diary.slotMinutes * MINUTE };
   requireFreeSlot(diary, slot, tx.now);
 
-  const visit = await insertRequest(tx, {
-    ...wanted,
-    ...slot,
-    id,
-    ownerId: owner.id,
-    timezone: diary.timezone,
-    expiresAt: Math.min(startAt, standing?.startAt ?? Infinity),
-    replacesId: (standing ?? withdrawn)?.id,
-  });
+  const { timezone } = diary;
+  const visit = await insertRequest(tx, { id, ownerId: owner.id, wanted, slot, timezone, standing, withdrawn });
   await tellOfChange(tx, visit, { by: 'owner', kind: 'booking_requested' });
   const change = withdrawn ? {} : { taken: slot };
   await announceSlots(tx, { ...diary, held: [...diary.held, slot] }, change);

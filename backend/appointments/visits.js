@@ -10,7 +10,10 @@ const FORMER_PET = 'Pet';
 
 /** Selects the rows of `source`, a query on appointments, with their parties and any move. */
 export const withParties = (source) => `
-  SELECT a.*, coalesce(v.timezone, a.timezone) AS vet_timezone, v.user_id AS vet_user_id,
+  SELECT a.id, a.vet_id, a.owner_id, a.pet_id, a.start_at, a.end_at, a.visit_type, a.reason,
+    a.status, a.expires_at, a.decline_reason, a.cancel_reason, a.cancelled_by, a.video_link,
+    a.reminder_sent_at, a.replaces_id, a.moved_to_id, a.revision, a.created_at, a.updated_at,
+    coalesce(v.timezone, a.timezone) AS timezone, v.user_id AS vet_user_id,
     v.full_name, v.clinic_name, v.address, v.city, v.phone AS clinic_phone, v.photo_id, v.listed,
     u.display_name, u.phone AS owner_phone, p.name AS pet_name, p.species,
     standing.start_at AS standing_start_at,
@@ -24,13 +27,15 @@ export const withParties = (source) => `
   LEFT JOIN appointments proposed ON proposed.replaces_id = a.id AND proposed.status = 'requested'`;
 
 export function visitOf(row) {
-  const timezone = row.vetTimezone;
+  const { timezone } = row;
   const timeOf = (id, startAt) =>
     startAt && { id, startAt, utcOffsetMinutes: utcOffsetMinutes(timezone, startAt) };
   return {
-    ...timeOf(row.id, row.startAt),
+    id: row.id,
+    startAt: row.startAt,
     endAt: row.endAt,
     timezone,
+    utcOffsetMinutes: utcOffsetMinutes(timezone, row.startAt),
     vetId: row.vetId,
     ownerId: row.ownerId,
     petId: row.petId,
@@ -63,11 +68,14 @@ export function visitOf(row) {
       listed: row.listed ?? false,
     },
     vetUserId: row.vetUserId,
+    actions: null,
   };
 }
 
-export const presentVisit = ({ vetUserId, ...visit }, user, now) => ({
+/** The visit as one of its parties sees it. JSON leaves out what is undefined. */
+export const presentVisit = (visit, user, now) => ({
   ...visit,
+  vetUserId: undefined,
   actions: actionsFor(visit, user.role, now),
 });
 

@@ -2,28 +2,34 @@
 // of a change. `broadcast` reaches the sockets of every process, and only if the change commits.
 const CHANNEL = 'live';
 
+// PostgreSQL takes 8,000 bytes a notification, and a message is at most about 130.
+const MESSAGES_A_NOTIFICATION = 50;
+
+function queueBroadcasts(tx, messages) {
+  for (let start = 0; start < messages.length; start += MESSAGES_A_NOTIFICATION) {
+    const payload = JSON.stringify(messages.slice(start, start + MESSAGES_A_NOTIFICATION));
+    tx.queue(`SELECT pg_notify('${CHANNEL}', $1)`, [payload]);
+  }
+}
+
 /** `listeners` is a list of `{eventName: async (tx, payload) => {}}`, one for each domain. */
 export function createTransactions({ db, clock }, listeners) {
   return (work) =>
-    db.transaction(async (queries) => {
-      const messages = [];
-      const tx = {
-        ...queries,
-        now: clock.now(),
-        broadcast: (message) => messages.push(JSON.stringify(message)),
-        async emit(name, payload) {
-          for (const domain of listeners) await domain[name]?.(tx, payload);
-        },
+    db.transaction(async (tx) => {
+      const messages = new Map();
+      tx.now = clock.now();
+      tx.broadcast = (message) => messages.set(Object.values(message).join(), message);
+      tx.emit = async (name, payload) => {
+        for (const domain of listeners) if (domain[name]) await domain[name](tx, payload);
       };
       const result = await work(tx);
-      if (messages.length > 0) {
-        await tx.query(`SELECT pg_notify('${CHANNEL}', message) FROM unnest($1::text[]) message`, [
-          messages,
-        ]);
-      }
+      queueBroadcasts(tx, [...messages.values()]);
       return result;
     });
 }
 
 export const receiveBroadcasts = (db, { onMessage, onListening }) =>
-  db.listen(CHANNEL, { onMessage: (payload) => onMessage(JSON.parse(payload)), onListening });
+  db.listen(CHANNEL, {
+    onMessage: (payload) => JSON.parse(payload).forEach((message) => onMessage(message)),
+    onListening,
+  });

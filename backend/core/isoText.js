@@ -1,23 +1,22 @@
-// `Date#toISOString` costs more than finding a slot does, so its two halves are remembered.
+// `Date#toISOString` costs more than finding a slot does, and all vets share the same few times.
 import { DAY, dateAt } from '../../rules/time.js';
 
-const MAX_REMEMBERED = 5000;
+const MAX_REMEMBERED = 50_000;
 
 function remembering(compute) {
   const answers = new Map();
   return (key) => {
-    if (!answers.has(key)) {
+    let answer = answers.get(key);
+    if (answer === undefined) {
       if (answers.size >= MAX_REMEMBERED) answers.clear();
-      answers.set(key, compute(key));
+      answers.set(key, (answer = compute(key)));
     }
-    return answers.get(key);
+    return answer;
   };
 }
 
 /** `YYYY-MM-DD` for a day counted from 1970. */
 export const dateOfDay = remembering((day) => dateAt(day * DAY));
 
-const timeOfDay = remembering((milliseconds) => new Date(milliseconds).toISOString().slice(10));
-
-export const isoInstant = (instant) =>
-  dateOfDay(Math.floor(instant / DAY)) + timeOfDay(instant % DAY);
+/** The ISO text of a slot's start, given in milliseconds. */
+export const isoInstant = remembering((instant) => new Date(instant).toISOString());

@@ -12,7 +12,7 @@ const isWorthAnEmail = ({ kind }) => NOTICE_KINDS[kind].target !== 'post';
 export async function notify(tx, wanted) {
   const notices = wanted.filter(({ userId }) => userId).map((each) => ({ ...each, id: newId() }));
   if (notices.length === 0) return;
-  await tx.query(
+  tx.queue(
     `INSERT INTO notifications (id, user_id, kind, target_id, email_due_at, created_at)
      SELECT id, user_id, kind, target_id, CASE WHEN emailed THEN $6::timestamptz END, $7
      FROM unnest($1::uuid[], $2::uuid[], $3::text[], $4::uuid[], $5::boolean[])

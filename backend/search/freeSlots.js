@@ -28,7 +28,7 @@ export function freeSlotRows(diary, now) {
 
 /** Makes the vet's stored rows that start from `from` to `to` equal `rows`, writing only changes. */
 const storeRows = (tx, { vetId, cityKey }, rows, { from, to }) =>
-  tx.query(
+  tx.queue(
     `WITH gone AS (
        DELETE FROM free_slots
        WHERE vet_id = $1 AND start_at BETWEEN $2 AND $3 AND start_at <> ALL ($4::timestamptz[]))
@@ -51,18 +51,18 @@ const storeRows = (tx, { vetId, cityKey }, rows, { from, to }) =>
   );
 
 /** Rewrites the vet's rows: all of them, or only those that a change to `span` can affect. */
-export async function projectFreeSlots(tx, diary, span) {
+export function projectFreeSlots(tx, diary, span) {
   const rows = freeSlotRows(diary, tx.now);
   if (span) {
     // The slots that overlap the span, and the one after them, which points back at them.
     const from = span.startAt - diary.slotMinutes * MINUTE + 1;
     const to = rows.find((row) => row.startAt >= span.endAt)?.startAt ?? Number(span.endAt) - 1;
     const affected = rows.filter((row) => row.startAt >= from && row.startAt <= to);
-    await storeRows(tx, diary, affected, { from, to });
+    storeRows(tx, diary, affected, { from, to });
     return;
   }
-  await storeRows(tx, diary, rows, { from: 0, to: LAST_NUMBER });
-  await tx.query(
+  storeRows(tx, diary, rows, { from: 0, to: LAST_NUMBER });
+  tx.queue(
     `INSERT INTO free_slot_horizons (vet_id, complete_until) VALUES ($1, $2)
      ON CONFLICT (vet_id) DO UPDATE SET complete_until = $2`,
     [diary.vetId, new Date(horizonAt(tx.now))],
@@ -81,7 +81,7 @@ export async function extendFreeSlots(context) {
       await lockVet(tx, id);
       // Another process may have got here first.
       if (!(await tx.one(`${VETS_BEHIND} AND id = $2`, [horizon, id]))) return;
-      await projectFreeSlots(tx, await loadDiary(tx, id, tx.now));
+      projectFreeSlots(tx, await loadDiary(tx, id, tx.now));
     }),
   );
 }

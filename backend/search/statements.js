@@ -7,8 +7,8 @@ const SLOTS_A_CARD = 3;
 // Vets with nothing free sort as though their next slot were at the end of time.
 const NEVER = `'${new Date(LAST_NUMBER).toISOString()}'::timestamptz`;
 
-const CARD = `v.id, v.full_name, v.clinic_name, v.city, v.address, v.species_treated, v.timezone,
-  v.photo_id`;
+const PLAIN_COLUMNS = 'v.id, v.full_name, v.clinic_name, v.city, v.address, v.timezone, v.photo_id';
+const CARD = `${PLAIN_COLUMNS}, v.species_treated`;
 
 const all = (...conditions) => conditions.filter(Boolean).join(' AND ');
 
@@ -90,6 +90,7 @@ export const pageStatement = (filters, { window, after, limit }) =>
     const page = (filters.vetIds ? byLookingUpVets : byScanningSlots)(param, filters, parts);
     const nextSlots = firstSlotOf('v.id', `f.start_at >= v.start_at AND ${inRange}`, SLOTS_A_CARD);
     return `
-      SELECT ${CARD}, to_json(ARRAY(SELECT date_part('epoch', start_at) FROM (${nextSlots}) next)) AS starts
+      SELECT ${PLAIN_COLUMNS}, to_json(species_treated) AS species_treated,
+        to_json(ARRAY(SELECT date_part('epoch', start_at) FROM (${nextSlots}) next)) AS starts
       FROM (${page}) v ORDER BY v.start_at, v.id`;
   });

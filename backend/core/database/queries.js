@@ -4,14 +4,18 @@ const statements = new Map();
 const camelCase = (name) => name.replace(/_(.)/g, (_all, letter) => letter.toUpperCase());
 const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-const keysOf = (result) => result.fields.map((field) => camelCase(field.name));
-
-const toRecords = (rows, keys) =>
-  rows.map((row) => {
-    const record = {};
-    for (let index = 0; index < keys.length; index++) record[keys[index]] = row[index];
-    return record;
-  });
+/** Gives a function from a result's rows to records. */
+function readerOf({ fields }) {
+  const keys = fields.map((field) => camelCase(field.name));
+  // Copying a template keeps a wide record in V8's fast form; adding keys one by one does not.
+  const template = Object.fromEntries(keys.map((key) => [key, null]));
+  return (rows) =>
+    rows.map((row) => {
+      const record = { ...template };
+      for (let index = 0; index < keys.length; index++) record[keys[index]] = row[index];
+      return record;
+    });
+}
 
 /** The query methods of the database and of a transaction, over `send`, a client's `query`. */
 export function queriesOver(send) {
@@ -20,13 +24,13 @@ export function queriesOver(send) {
     let statement = statements.get(text);
     if (!statement) statements.set(text, (statement = { name: `s${statements.size}` }));
     const result = await send({ name: statement.name, text, values, rowMode: 'array' });
-    return toRecords(result.rows, (statement.keys ??= keysOf(result)));
+    return (statement.read ??= readerOf(result))(result.rows);
   }
 
   /** For text made at run time, and for scripts, of which it gives the last statement's rows. */
   async function run(text, values) {
     const result = [await send({ text, values, rowMode: 'array' })].flat().at(-1);
-    return toRecords(result.rows, keysOf(result));
+    return readerOf(result)(result.rows);
   }
 
   const columnsOf = (record) => Object.keys(record).filter((key) => record[key] !== undefined);
