@@ -88,7 +88,15 @@ export async function book(tx, owner, wanted) {
   requireFreeSlot(diary, slot, tx.now);
 
   const { timezone } = diary;
-  const visit = await insertRequest(tx, { id, ownerId: owner.id, wanted, slot, timezone, standing, withdrawn });
+  const visit = await insertRequest(tx, {
+    id,
+    ownerId: owner.id,
+    wanted,
+    slot,
+    timezone,
+    standing,
+    withdrawn,
+  });
   await tellOfChange(tx, visit, { by: 'owner', kind: 'booking_requested' });
   const change = withdrawn ? {} : { taken: slot };
   await announceSlots(tx, { ...diary, held: [...diary.held, slot] }, change);
