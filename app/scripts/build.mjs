@@ -1,7 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { compress } from './compress.mjs';
 import { deferSharedScript } from './deferSharedScript.mjs';
 import { subsetIcons } from './subsetIcons.mjs';
 
@@ -34,5 +33,4 @@ if (process.argv[2] === 'native') {
     EXPO_UNSTABLE_TREE_SHAKING: '1',
   });
   await deferSharedScript(path.join(appDir, 'dist/index.html'));
-  await compress(path.join(appDir, 'dist'));
 }

@@ -26,14 +26,15 @@ function CodeDialog() {
     sendCode();
   }, [sendCode]);
 
+  const message =
+    sending.isSuccess || resending.isSuccess
+      ? `Enter the code we sent to ${email}, and we'll carry on where you were.`
+      : `We'll email a code to ${email}.`;
+
   return (
     <Dialog
       title="Confirm it's you"
-      message={
-        sendFailure
-          ? null
-          : `Enter the code we sent to ${email}, and we'll carry on where you were.`
-      }
+      message={message}
       confirmTitle="Continue"
       busy={form.busy}
       failure={sendFailure ?? form.refusal}

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { newOwner, newVet, uniqueEmail } from '../backend/testing/people.js';
+import {
+  assertAccessible,
+  button,
+  DESKTOP,
+  enterCode,
+  field,
+  heading,
+  press,
+  radio,
+  screenshot,
+  see,
+  signInThroughScreens,
+  startApp,
+} from './support/index.js';
+
+const app = await startApp();
+
+test('a newcomer signs in by email code, becomes an owner, and stays signed in', async () => {
+  await newVet(app.url, { city: 'Orléans' });
+  const page = await app.open();
+  await heading(page, 'Sign in').waitFor();
+  await assertAccessible(page);
+  await screenshot(page, 'sign-in');
+
+  await field(page, 'Email').fill(` ${uniqueEmail().toUpperCase()} `);
+  await page.keyboard.press('Enter');
+  await field(page, '6-digit code').fill('111111');
+  await page.getByRole('alert').first().waitFor();
+  await assertAccessible(page);
+  await screenshot(page, 'sign-in-wrong-code');
+  await enterCode(page);
+
+  await press(page, 'Continue');
+  await see(page, 'Enter your name.');
+  await radio(page, /Pet owner/).press('Space');
+  await field(page, 'Your name').fill('Sam Rivera');
+  await field(page, 'City').fill('orl');
+  await button(page, 'Orléans').waitFor();
+  await assertAccessible(page);
+  await screenshot(page, 'role-choice');
+  await press(page, 'Orléans');
+  await press(page, 'Continue');
+
+  await heading(page, 'Home').waitFor();
+  await page.reload();
+  await heading(page, 'Home').waitFor();
+  await assertAccessible(page);
+});
+
+test('a link opened while signed out is followed after signing in, and Back leads home', async () => {
+  const owner = await newOwner(app.url);
+  const page = await app.open({ path: '/notifications', size: DESKTOP });
+  await signInThroughScreens(page, owner.user.email);
+  await heading(page, 'Notifications').waitFor();
+  await assertAccessible(page);
+
+  await press(page, 'Back');
+  await heading(page, 'Home').waitFor();
+  assert.equal(new URL(page.url()).pathname, '/home');
+});
+
+test("an address that is not for this role opens the role's first screen", async () => {
+  const page = await app.open({ as: await newOwner(app.url), path: '/admin/applications' });
+  await heading(page, 'Home').waitFor();
+});
