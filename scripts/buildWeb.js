@@ -39,9 +39,8 @@ function compressBuild() {
 
 const fingerprint = fingerprintOfSources();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
-  console.error('Building the web app…');
-  // To standard error: `npm pack` runs this, and its callers read the file's name from the output.
-  execSync('npm run build:web', { cwd: 'app', stdio: ['ignore', 2, 2] });
+  console.log('Building the web app…');
+  execSync('npm run build:web', { cwd: 'app', stdio: 'inherit' });
   compressBuild();
   writeFileSync(STAMP, fingerprint);
 }
