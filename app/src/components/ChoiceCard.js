@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   card: {
     ...layout.row,
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 140,
     minHeight: 56,
     padding: space.gap,
     borderRadius: radius.card,

@@ -7,7 +7,8 @@ import { space, tones, widths } from '../styles/theme';
 import { Callout } from './Callout';
 
 const DURATIONS = { success: 3000, danger: 6000 };
-const ABOVE_BOTTOM_BAR = 92;
+// Clear of the bottom bar and of a footer's button above it.
+const LIFT = 148;
 
 export function Flash() {
   const flash = useSelector(selectFlash);
@@ -22,7 +23,7 @@ export function Flash() {
   }, [flash, dispatch]);
 
   return (
-    <View role="status" style={[styles.layer, { bottom: bottom + ABOVE_BOTTOM_BAR }]}>
+    <View role="status" style={[styles.layer, { bottom: bottom + LIFT }]}>
       {flash && (
         <Callout
           tone={flash.tone}

@@ -1,7 +1,6 @@
 import { lazy, Suspense, useState } from 'react';
 import { loadSharedScript } from '../utils/loadSharedScript';
-import { Screen } from './Screen';
-import { Skeleton } from './Skeleton';
+import { Spinner } from './Spinner';
 
 /** A screen whose script the web app fetches apart from the first, on `preload()` or first use. */
 export function lazyScreen(importScreen) {
@@ -16,13 +15,7 @@ export function lazyScreen(importScreen) {
     // A new lazy() for each mount, since one that has failed stays failed.
     const [Content] = useState(() => loaded?.default ?? lazy(preload));
     return (
-      <Suspense
-        fallback={
-          <Screen title="Loading">
-            <Skeleton />
-          </Screen>
-        }
-      >
+      <Suspense fallback={<Spinner />}>
         <Content {...props} />
       </Suspense>
     );

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useGetOwnVetProfileQuery } from '../api/ownVetProfile';
 import { useGetMeQuery } from '../api/users';
-import { audienceOf } from '../config/audiences';
+import { AUDIENCE, audienceOf } from '../config/audiences';
 import { useOfflineCopy } from '../hooks/useOfflineCopy';
 import { ReauthPrompt } from '../screens/auth/ReauthPrompt';
 import { selectSession } from '../store/session';
@@ -21,9 +21,11 @@ export function Gate(containerProps) {
   if (isVet && vetProfile.currentData === undefined) return <Starting query={vetProfile} />;
 
   const audience = audienceOf(user, vetProfile.currentData);
+  // An approval can come at any moment, and must not cost the hours or profile being edited.
+  const lineage = audience === AUDIENCE.applicant ? AUDIENCE.vet : audience;
   return (
     <>
-      <AppNavigator key={`${audience} ${user?.id}`} audience={audience} {...containerProps} />
+      <AppNavigator key={`${lineage} ${user?.id}`} audience={audience} {...containerProps} />
       <ReauthPrompt />
     </>
   );

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSignOutMutation } from '../api/auth';
 import { Button } from '../components/Button';
 import { QueryState } from '../components/QueryState';
+import { Spinner } from '../components/Spinner';
 import { colors } from '../styles/theme';
 
-const spinner = <ActivityIndicator size="large" aria-label="Loading" />;
+const spinner = <Spinner />;
 
 /** Fills the window until `query` has told us who is signed in. */
 export function Starting({ query }) {

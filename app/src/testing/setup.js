@@ -71,7 +71,7 @@ global.WebSocket = class {
 
 // Libraries' animations end on timers of their own, and the stack still imports a deprecated API.
 const LIBRARY_NOISE =
-  /InteractionManager|not wrapped in act[^]*(StackView|VirtualizedList|Animated|Modal|Card)/;
+  /InteractionManager|not wrapped in act[^]*(StackView|BottomTabView|PreventRemove|VirtualizedList|Animated|Modal|Card)/;
 for (const level of ['warn', 'error']) {
   const log = console[level];
   console[level] = (...parts) => LIBRARY_NOISE.test(parts.join(' ')) || log(...parts);

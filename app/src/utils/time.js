@@ -9,7 +9,10 @@ const [{ languageTag }] = getLocales();
 const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
 
 export const DEVICE_TIME_ZONE = timeZone;
-export const USES_24_HOUR_CLOCK = uses24hourClock ?? undefined;
+// A browser has no clock setting of its own, so its locale decides.
+export const USES_24_HOUR_CLOCK =
+  uses24hourClock ??
+  !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
 /** 0 is Sunday. */
 export const FIRST_WEEKDAY = (firstWeekday ?? 2) - 1;
 
@@ -24,11 +27,9 @@ export function formatWith(value, options) {
   return formatters.get(key).format(new Date(value));
 }
 
-const CLOCK = {
-  hour: uses24hourClock ? '2-digit' : 'numeric',
-  minute: '2-digit',
-  ...(uses24hourClock != null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
-};
+const CLOCK = USES_24_HOUR_CLOCK
+  ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+  : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 
 const wallTime = ({ startAt, utcOffsetMinutes }) => epochOf(startAt) + utcOffsetMinutes * MINUTE;
 

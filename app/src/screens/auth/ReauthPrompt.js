@@ -1,53 +1,23 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { codeSchema } from '../../../../rules/users.js';
-import { useReauthenticateMutation, useRequestReauthCodeMutation } from '../../api/auth';
-import { Dialog } from '../../components/Dialog';
-import { CodeField } from '../../components/form/CodeField';
-import { ResendCode } from '../../components/form/ResendCode';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useServerForm } from '../../hooks/useServerForm';
+import { lazyScreen } from '../../components/lazyScreen';
 import { reauthCancelled, selectSession } from '../../store/session';
 
-function CodeDialog() {
-  const { email } = useCurrentUser();
-  const dispatch = useDispatch();
-  const [sendCode, sending] = useRequestReauthCodeMutation();
-  const [sendAgain, resending] = useRequestReauthCodeMutation();
-  const sendFailure = resending.isUninitialized ? sending.error : null;
-  const [reauthenticate] = useReauthenticateMutation();
-  const form = useServerForm({
-    schema: codeSchema,
-    defaultValues: { code: '' },
-    onSubmit: (values) => reauthenticate(values).unwrap(),
-  });
-
-  useEffect(() => {
-    sendCode();
-  }, [sendCode]);
-
-  const message =
-    sending.isSuccess || resending.isSuccess
-      ? `Enter the code we sent to ${email}, and we'll carry on where you were.`
-      : `We'll email a code to ${email}.`;
-
-  return (
-    <Dialog
-      title="Confirm it's you"
-      message={message}
-      confirmTitle="Continue"
-      busy={form.busy}
-      failure={sendFailure ?? form.refusal}
-      onConfirm={form.submit}
-      onCancel={() => dispatch(reauthCancelled())}
-    >
-      <CodeField form={form} />
-      <ResendCode form={form} send={() => sendAgain().unwrap()} />
-    </Dialog>
-  );
-}
+const ReauthDialog = lazyScreen(() => import('./ReauthDialog'));
 
 /** Opens over whatever needed a fresh sign-in. That request waits, and resumes when this closes. */
 export function ReauthPrompt() {
-  return useSelector(selectSession).reauthPending ? <CodeDialog /> : null;
+  const { reauthPending } = useSelector(selectSession);
+  const dispatch = useDispatch();
+  const [loaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    if (!reauthPending) return;
+    ReauthDialog.preload().then(
+      () => setLoaded(true),
+      () => dispatch(reauthCancelled()),
+    );
+  }, [reauthPending, dispatch]);
+
+  return reauthPending && loaded ? <ReauthDialog /> : null;
 }

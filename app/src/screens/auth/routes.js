@@ -1,6 +1,5 @@
 import { lazyScreen } from '../../components/lazyScreen';
 import { AUDIENCE } from '../../config/audiences';
-import SignIn from './SignIn';
 
 export default [
   {
@@ -8,7 +7,7 @@ export default [
     path: 'sign-in',
     title: 'Sign in',
     audiences: [AUDIENCE.signedOut],
-    component: SignIn,
+    component: lazyScreen(() => import('./SignIn')),
   },
   {
     name: 'RoleChoice',

@@ -1,0 +1,158 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { mixed } from 'yup';
+import { line, lines, record } from '../../../../rules/fields.js';
+import { MESSAGES } from '../../../../rules/messages.js';
+import { http } from '../../api/http';
+import { useServerForm } from '../../hooks/useServerForm';
+import { refuse, renderScreen } from '../../testing/render';
+import { Screen } from '../Screen';
+import { DateField } from './DateField';
+import { DiscardGuard } from './DiscardGuard';
+import { ListField } from './ListField';
+import { PhotoField } from './PhotoField';
+import { SubmitButton } from './SubmitButton';
+import { TextField } from './TextField';
+import { TimeField } from './TimeField';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const schema = record({
+  name: line('Name', 10),
+  tags: lines('Tags', 10),
+  day: mixed(),
+  until: mixed(),
+  photoId: mixed(),
+});
+
+function Editor({ navigation }) {
+  const form = useServerForm({
+    schema,
+    defaultValues: { name: '', tags: [] },
+    async onSubmit(values) {
+      await http.post('/things', values);
+      navigation.goBack();
+    },
+  });
+  return (
+    <Screen title="Editor" footer={<SubmitButton form={form} title="Save" />}>
+      <TextField form={form} name="name" label="Name" />
+      <ListField form={form} name="tags" label="Tags" />
+      <DateField form={form} name="day" label="Day" />
+      <TimeField form={form} name="until" label="Until" isEnd />
+      <PhotoField form={form} name="photoId" label="Photo" purpose="pet" />
+      <DiscardGuard when={form.unsaved} />
+    </Screen>
+  );
+}
+
+const open = (routes) => renderScreen(Editor, { routes: { 'POST /things': {}, ...routes } });
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function saved({ server, navigation }) {
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
+  return server.sent('POST /things').map(({ body }) => body);
+}
+
+async function pick(label, date) {
+  press(label);
+  if (Platform.OS === 'android')
+    return act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+  return press('Done');
+}
+
+function offerPhoto(renderAsync) {
+  const resize = jest.fn();
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///big.heic', width: 3000, height: 4000 }],
+  });
+  ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync });
+  return resize;
+}
+
+test('a double tap saves once, with the entry that was still being typed', async () => {
+  const session = await open();
+  type('Tags', 'Pollen');
+  press('Add Pollen');
+  type('Tags', ' Beef ');
+  press('Save');
+  press('Save');
+  expect(await saved(session)).toEqual([{ name: null, tags: ['Pollen', 'Beef'] }]);
+});
+
+test("a list entry's error shows at the list", async () => {
+  await open();
+  type('Tags', 'Far too long for a tag');
+  press('Save');
+  await screen.findByText(/at most 10 characters/);
+});
+
+test("the server's errors go to their fields, or else above the button, and the input stays", async () => {
+  const { server } = await open({
+    'POST /things': refuse(400, 'invalid', 'No.', { fields: { name: 'Taken.' } }),
+  });
+  type('Name', 'Miso');
+  press('Save');
+  await screen.findByText('Taken.');
+
+  server.routes['POST /things'] = refuse(400, 'invalid', 'Unknown vet.', {
+    fields: { vetId: 'Unknown vet.' },
+  });
+  press('Save');
+  await screen.findByText('Unknown vet.');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Miso');
+});
+
+test('leaving asks before typed text is thrown away', async () => {
+  const { navigation } = await open();
+  type('Name', 'Miso');
+  press('Back');
+  press('Keep editing');
+  expect(navigation.getCurrentRoute().name).toBe('Tested');
+
+  press('Back');
+  press('Discard');
+  expect(navigation.getCurrentRoute().name).toBe('Previous');
+});
+
+test("the platform's pickers give the local date, and midnight as the end of the day", async () => {
+  const session = await open();
+  await pick('Day', new Date(2026, 6, 1, 0, 30));
+  await pick('Until', new Date(2001, 0, 15, 0, 0));
+  press('Save');
+  expect(await saved(session)).toMatchObject([{ day: '2026-07-01', until: 1440 }]);
+});
+
+test('a photo is shrunk to JPEG, and Save waits for its upload', async () => {
+  const saveAsync = jest.fn(async () => ({ uri: 'file:///small.jpg' }));
+  const resize = offerPhoto(async () => ({ saveAsync }));
+  let finishUpload;
+  const session = await open({
+    'POST /files/v1': () => new Promise((resolve) => (finishUpload = resolve)),
+  });
+  press('Choose photo');
+  await waitFor(() => expect(finishUpload).toBeDefined());
+  press('Save');
+  finishUpload({ id: 'photo-1' });
+
+  expect(await saved(session)).toMatchObject([{ photoId: 'photo-1' }]);
+  expect(resize).toHaveBeenCalledWith({ height: 1600 });
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test('a file that is no image is refused without an upload', async () => {
+  offerPhoto(() => Promise.reject(new Error('Cannot decode')));
+  const { server } = await open();
+  press('Choose photo');
+  await screen.findByText(MESSAGES.notAnImage);
+  expect(server.sent('POST /files/v1')).toEqual([]);
+});
