@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { itemsOf } from '../../api/api';
 import { useListPetsQuery } from '../../api/pets';
 import { useSearchVetsQuery } from '../../api/vets';
 import { PagedList } from '../../components/PagedList';
@@ -45,6 +46,13 @@ export function VetResults({ search, round, chosenId, onFirstVet, onOpen, onPick
     setLastInView(viewableItems.at(-1).index);
   }, []);
 
+  // The list reports its end only once for each length, and a fast scroll can outrun that.
+  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const needsMore = hasNextPage && lastInView + FIRST_SCREENFUL >= itemsOf(currentData).length;
+  useEffect(() => {
+    if (needsMore && !isFetching && !isError) fetchNextPage();
+  }, [needsMore, isFetching, isError, fetchNextPage]);
+
   return (
     <PagedList
       query={{ ...query, refetch: onRefresh }}
@@ -67,9 +75,10 @@ export function VetResults({ search, round, chosenId, onFirstVet, onOpen, onPick
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={noteView}
       initialNumToRender={FIRST_SCREENFUL}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
       onEndReachedThreshold={2}
+      windowSize={5}
       contentContainerStyle={styles.list}
     />
   );
