@@ -30,6 +30,7 @@ export async function startApp(options) {
   after(() => browser.close());
   const server = await startTestServer({ webRoot: WEB_ROOT, ...options });
   const pageErrors = [];
+  const takePageErrors = () => pageErrors.splice(0);
 
   afterEach(async (t) => {
     const pages = browser.contexts().flatMap((context) => context.pages());
@@ -38,7 +39,7 @@ export async function startApp(options) {
       await Promise.all(pages.map((page, index) => screenshot(page, `failed-${name}-${index}`)));
     }
     await Promise.all(browser.contexts().map((context) => context.close()));
-    assert.deepEqual(pageErrors.splice(0), []);
+    assert.deepEqual(takePageErrors(), []);
   });
 
   /** A page on a device of its own, signed in `as` a person from backend/testing, or as nobody. */
@@ -75,6 +76,7 @@ export async function startApp(options) {
   return {
     ...server,
     open,
+    takePageErrors,
     setClock,
     advance: (milliseconds) => setClock(server.now().getTime() + milliseconds),
   };

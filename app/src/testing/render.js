@@ -34,6 +34,10 @@ afterEach(() => {
   stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState()));
 });
 
+// The store tells its listeners on the next frame, which must come before Jest tears down.
+const { setTimeout: realSetTimeout } = global;
+afterAll(() => new Promise((resolve) => realSetTimeout(resolve, 50)));
+
 /** A store signed in as `user` (null for nobody), talking to a fake server. */
 export function startSession({ user = OWNER, routes } = {}) {
   const server = fakeServer({

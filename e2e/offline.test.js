@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { bookConfirmed, newOwner, newVet } from '../backend/testing/people.js';
+import {
+  assertAccessible,
+  field,
+  goToTab,
+  press,
+  screenshot,
+  see,
+  seeNo,
+  startApp,
+} from './support/index.js';
+
+const app = await startApp();
+const vet = await newVet(app.url);
+const OFFLINE = /^Offline$/;
+
+const keptOnDevice = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+async function ownerWithVisit() {
+  const owner = await newOwner(app.url, { pet: { allergies: ['Penicillin'] } });
+  const visit = await bookConfirmed(owner, vet, { reason: 'Itchy ears' });
+  const page = await app.open({ as: owner });
+  await page.waitForFunction(() =>
+    ['Penicillin', 'Itchy ears', 'past'].every((words) =>
+      JSON.stringify(localStorage).includes(words),
+    ),
+  );
+  await page.waitForLoadState('networkidle');
+  return { owner, visit, page };
+}
+
+test('offline, a pet can be read but not saved, and the edit goes through once online', async () => {
+  const { owner, page } = await ownerWithVisit();
+  await page.context().setOffline(true);
+  await see(page, OFFLINE);
+  await press(page, 'Biscuit');
+  await see(page, 'Penicillin');
+  await assertAccessible(page);
+  await screenshot(page, 'offline-pet');
+
+  await press(page, /^Edit/);
+  await field(page, 'Breed').fill('Beagle');
+  await press(page, 'Save');
+  await see(page, "You're offline");
+  await screenshot(page, 'offline-save');
+
+  await page.context().setOffline(false);
+  await seeNo(page, OFFLINE);
+  await press(page, 'Save');
+  await see(page, 'Beagle');
+  assert.equal((await owner.get(`/pets/v1/${owner.pet.id}`)).breed, 'Beagle');
+});
+
+test('started without the server, the app shows the visits it kept, then catches up', async () => {
+  const { visit, page } = await ownerWithVisit();
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await see(page, OFFLINE);
+  await goToTab(page, 'Visits');
+  await see(page, 'Confirmed');
+  await page.goto(`/visits/${visit.id}`);
+  await see(page, 'Itchy ears');
+
+  await vet.post(`/appointments/v1/${visit.id}/cancel`);
+  await page.unrouteAll();
+  await seeNo(page, OFFLINE);
+  await see(page, 'Cancelled');
+});
+
+test("a vet's device keeps nothing about a patient", async () => {
+  const owner = await newOwner(app.url, { pet: { allergies: ['Penicillin'] } });
+  await bookConfirmed(owner, vet);
+  const page = await app.open({ as: vet, path: `/pets/${owner.pet.id}` });
+  await see(page, 'Penicillin');
+  await page.waitForLoadState('networkidle');
+  assert.doesNotMatch(await keptOnDevice(page), /Biscuit|Penicillin/);
+});

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { brotliCompressSync } from 'node:zlib';
+import { newOwner, samplePhoto } from '../backend/testing/people.js';
+import { MESSAGES } from '../rules/messages.js';
+import {
+  assertAccessible,
+  button,
+  choosePhoto,
+  DESKTOP,
+  field,
+  goToTab,
+  heading,
+  press,
+  screenshot,
+  see,
+  startApp,
+} from './support/index.js';
+
+const app = await startApp();
+const FIRST_SCRIPT_BYTES = 300_000;
+
+const pathOf = (page) => new URL(page.url()).pathname;
+
+test('the scripts that the page waits for fit their budget', async () => {
+  const html = await (await fetch(app.url)).text();
+  let bytes = 0;
+  for (const [, script] of html.matchAll(/<script src="([^"]+)"/g)) {
+    bytes += brotliCompressSync(await (await fetch(app.url + script)).arrayBuffer()).length;
+  }
+  assert.ok(bytes > 0 && bytes <= FIRST_SCRIPT_BYTES, `They take ${bytes} bytes.`);
+});
+
+test("the browser's Back, Forward and reload follow the screens", async () => {
+  const owner = await newOwner(app.url);
+  const page = await app.open({ as: owner, size: DESKTOP });
+  await goToTab(page, 'Visits');
+  await goToTab(page, 'Home');
+  await press(page, 'Biscuit');
+  await page.waitForURL(`/pets/${owner.pet.id}`);
+
+  await page.goBack();
+  await heading(page, 'Home').waitFor();
+  await page.goForward();
+  await button(page, /^Edit/).waitFor();
+  await page.reload();
+  await button(page, /^Edit/).waitFor();
+  await assertAccessible(page);
+  await screenshot(page, 'sidebar');
+  await goToTab(page, 'Find a vet');
+  await page.waitForURL('/vets');
+});
+
+test("the browser's Back asks before typed text is thrown away", async () => {
+  const page = await app.open({ as: await newOwner(app.url) });
+  await press(page, 'Add a pet');
+  await field(page, 'Name').fill('Miso');
+  await page.evaluate(() => history.back());
+  await press(page, 'Keep editing');
+  assert.equal(await field(page, 'Name').inputValue(), 'Miso');
+  assert.equal(pathOf(page), '/pets/edit');
+
+  await page.evaluate(() => history.back());
+  await press(page, 'Discard');
+  await heading(page, 'Home').waitFor();
+  await page.waitForURL('/home');
+});
+
+test('a photo far above 5 MB is compressed and saved, and a file that is no photo is refused', async () => {
+  const owner = await newOwner(app.url);
+  const page = await app.open({ as: owner, path: `/pets/edit/${owner.pet.id}` });
+  await choosePhoto(page, { name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('Hi') });
+  await see(page, MESSAGES.notAnImage);
+
+  const buffer = await samplePhoto(2400, 1800).png({ compressionLevel: 0 }).toBuffer();
+  await choosePhoto(page, { name: 'biscuit.png', mimeType: 'image/png', buffer });
+  await page.locator('img[src^="data:image"]').waitFor({ state: 'attached' });
+  await assertAccessible(page);
+  await screenshot(page, 'photo-field');
+  await press(page, 'Save');
+  await page.waitForURL((url) => !url.pathname.includes('edit'));
+  assert.ok((await owner.get(`/pets/v1/${owner.pet.id}`)).photoId);
+});
+
+test('a screen whose script did not arrive offers Retry', async () => {
+  const page = await app.open();
+  await page.route('**/__common-*', (route) => route.abort());
+  await page.reload();
+  await see(page, "This screen didn't open");
+  await page.unrouteAll();
+  await press(page, 'Retry');
+  await heading(page, 'Sign in').waitFor();
+  assert.match(app.takePageErrors().join(), /Could not load/);
+});
