@@ -1,5 +1,6 @@
 import { lazyScreen } from '../../components/lazyScreen';
 import { AUDIENCE, MEMBERS } from '../../config/audiences';
+import { lazyGuideScreen } from './lazyGuideScreen';
 
 export default [
   {
@@ -7,14 +8,14 @@ export default [
     path: 'guide',
     title: 'Emergency Guide',
     audiences: [AUDIENCE.signedOut, ...MEMBERS],
-    component: lazyScreen(() => import('./Guide')),
+    component: lazyGuideScreen(() => import('./Guide')),
   },
   {
     name: 'GuideArticle',
     path: 'guide/:articleId',
     title: 'Emergency Guide',
     audiences: [AUDIENCE.signedOut, ...MEMBERS],
-    component: lazyScreen(() => import('./GuideArticle')),
+    component: lazyGuideScreen(() => import('./GuideArticle')),
   },
   {
     name: 'AdminGuide',
