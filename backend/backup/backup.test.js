@@ -1,0 +1,173 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { applyMigrations, changeSchema } from '../core/database/migrate.js';
+import {
+  DATABASES,
+  newFolder,
+  newHome,
+  postgresHome,
+  settingsOf,
+  withDatabase,
+} from '../operations/testing/homes.js';
+import { makeScene } from '../operations/testing/scene.js';
+import { ONLY_ON_POSTGRES } from '../testing/databases.js';
+import { book } from '../testing/people.js';
+import { spawnScript } from '../testing/processes.js';
+import { startTestServer } from '../testing/server.js';
+import { eventually } from '../testing/waiting.js';
+import { backUp } from './backUp.js';
+import { restore } from './restore.js';
+
+const folder = newFolder();
+const fileNamed = (name) => path.join(folder, name);
+const BACKUP = fileNamed('scene.backup');
+
+/** Every row, constraint and sequence, read without the backup's own code. */
+const contentsOf = (db) =>
+  db.transaction(async (tx) => {
+    await tx.run("SET LOCAL timezone = 'UTC'");
+    const linesOf = async (sql) => (await tx.run(sql)).map(({ line }) => line).sort();
+    const contents = {
+      constraints: await linesOf(
+        `SELECT conname || pg_get_constraintdef(oid) AS line FROM pg_constraint
+         WHERE contype IN ('f', 'p', 'u', 'x') AND connamespace = 'public'::regnamespace`,
+      ),
+      sequences: await linesOf('SELECT concat(sequencename, last_value) AS line FROM pg_sequences'),
+    };
+    for (const table of await linesOf(
+      "SELECT tablename AS line FROM pg_tables WHERE schemaname = 'public'",
+    )) {
+      contents[table] = await linesOf(`SELECT to_jsonb(t)::text AS line FROM ${table} t`);
+    }
+    return contents;
+  });
+
+async function command(home, ...args) {
+  const running = spawnScript('bin/pet-healthcare-booking.js', args, settingsOf(home));
+  return { status: await running.exited, output: running.output() };
+}
+
+// Always embedded, so that restoring into PostgreSQL is a move.
+const source = await startTestServer({ databaseUrl: null });
+const scene = await makeScene(source);
+await scene.owner.patch(`/pets/v1/${scene.sparePet.id}`, {
+  name: 'Żółć 🐈 "\\N"',
+  birthDate: '2020-02-29',
+  weightKg: 0.1 + 0.2,
+  allergies: ['NULL', '{a,b}', '"', '\\'],
+  vaccinationNotes: 'One\nTwo\tThree\u2028Four',
+});
+// More than one entry's worth.
+await source.db.run(
+  `INSERT INTO assistant_messages (id, user_id, role, text, created_at)
+   SELECT gen_random_uuid(), $1, 'model', repeat('🐕', n % 50 + 1), $2 FROM generate_series(1, 1500) n`,
+  [scene.owner.user.id, source.now()],
+);
+await backUp(source.db, BACKUP);
+const original = await contentsOf(source.db);
+
+for (const [index, { name, create, options }] of DATABASES.entries()) {
+  test(`every table is restored into ${name}, and can be backed up from it`, options, async () => {
+    const home = await create();
+    assert.equal((await command(home, 'restore', BACKUP)).status, 0);
+    assert.deepEqual(await withDatabase(home, contentsOf), original);
+
+    const again = fileNamed(`again-${index}.backup`);
+    assert.equal((await command(home, 'backup', again)).status, 0);
+    assert.equal(fs.statSync(again).mode & 0o777, 0o600);
+    await withDatabase({}, async (db) => {
+      await restore(db, again);
+      assert.deepEqual(await contentsOf(db), original);
+    });
+
+    // People stay signed in, and carry on.
+    const { url } = await startTestServer({ ...home, now: source.now() });
+    scene.owner.url = url;
+    assert.ok((await scene.owner.get(`/files/v1/${scene.photoId}`)).length > 0);
+    assert.equal((await book(scene.owner, scene.vet)).status, 'requested');
+  });
+}
+
+test('restore refuses a database that has data', async () => {
+  await assert.rejects(restore(source.db, BACKUP), /already has data/);
+  assert.deepEqual(await contentsOf(source.db), original);
+});
+
+test('a backup that is damaged, cut short or too new restores nothing', async () => {
+  const whole = fs.readFileSync(BACKUP);
+  const lines = gunzipSync(whole)
+    .toString()
+    .split(/(?<=\n)/);
+  const damaged = [
+    Buffer.alloc(0),
+    Buffer.from('Not a backup'),
+    whole.subarray(0, whole.length / 2),
+    whole.subarray(0, -1),
+    whole.map((byte, at) => (at === whole.length - 6 ? byte ^ 1 : byte)),
+    gzipSync(lines.slice(0, -1).join('')),
+  ];
+  await withDatabase(await newHome(), async (db) => {
+    async function refuses(bytes, sentence) {
+      fs.writeFileSync(fileNamed('bad.backup'), bytes);
+      await assert.rejects(restore(db, fileNamed('bad.backup')), sentence);
+    }
+    for (const bytes of damaged) await refuses(bytes, /cut short or damaged/);
+    const header = JSON.stringify({ ...JSON.parse(lines[0]), schemaVersion: 9999 });
+    await refuses(gzipSync(`${header}\n`), /from a newer release/);
+    await assert.rejects(restore(db, fileNamed('missing')), /Cannot read .*ENOENT/);
+    await assert.rejects(backUp(db, fileNamed('empty.backup')), /database is empty/);
+    await restore(db, BACKUP);
+  });
+});
+
+test('a backup from an older schema is restored and brought up to date', async () => {
+  await withDatabase({}, async (db) => {
+    await changeSchema(db, (tx) => applyMigrations(tx, 1));
+    await db.insert('users', {
+      id: scene.vet.id,
+      email: 'early@example.test',
+      createdAt: source.now(),
+    });
+    await backUp(db, fileNamed('old.backup'));
+  });
+  await withDatabase({}, async (db) => {
+    await restore(db, fileNamed('old.backup'));
+    const contents = await contentsOf(db);
+    assert.match(contents.users.join(), /early@example.test/);
+    assert.deepEqual(contents.constraints, original.constraints);
+  });
+});
+
+test('backup never replaces a file, nor makes the folder that it was to read', async () => {
+  await assert.rejects(backUp(source.db, BACKUP), /already exists/);
+  await assert.rejects(backUp(source.db, fileNamed('no/such.backup')), /Cannot write/);
+  const { status, output } = await command(
+    { dataDir: fileNamed('mistyped') },
+    'backup',
+    fileNamed('x'),
+  );
+  assert.deepEqual([status, fs.existsSync(fileNamed('mistyped'))], [1, false]);
+  assert.match(output, /DATA_DIR/);
+});
+
+test('a backup is of one instant, while the server goes on writing', ONLY_ON_POSTGRES, async () => {
+  const live = await postgresHome();
+  await withDatabase(live, async (db) => {
+    await restore(db, BACKUP);
+    let backingUp;
+    // The backup has to wait at the last table, having read the others.
+    await db.transaction(async (tx) => {
+      await tx.run('LOCK vets');
+      backingUp = backUp(db, fileNamed('live.backup'));
+      await eventually(() =>
+        db.one("SELECT FROM pg_locks WHERE NOT granted AND relation = 'vets'::regclass"),
+      );
+      await tx.run("UPDATE vets SET bio = 'Later'; UPDATE users SET city = 'Later'");
+    });
+    await backingUp;
+  });
+  assert.doesNotMatch(gunzipSync(fs.readFileSync(fileNamed('live.backup'))).toString(), /"Later"/);
+});
