@@ -1,4 +1,5 @@
 import { randomCode } from './auth/codes.js';
+import { readSocialProviders } from './auth/social/settings.js';
 import { systemClock } from './core/clock.js';
 import { readConfig } from './core/config.js';
 import { smtpMailer, terminalMailer } from './core/mail.js';
@@ -6,7 +7,7 @@ import { startServer } from './server.js';
 
 /** The real server: real time, random codes, real mail. */
 export function startProduction(env) {
-  const config = readConfig(env);
+  const config = { ...readConfig(env), socialProviders: readSocialProviders(env) };
   const mailer = config.smtp ? smtpMailer(config) : terminalMailer;
   return startServer({ config, clock: systemClock, mailer, makeCode: randomCode });
 }

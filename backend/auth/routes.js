@@ -2,6 +2,7 @@ import { codeSchema, emailAndCodeSchema, emailSchema } from '../../rules/users.j
 import { changeEmail, sendEmailChangeCode } from './changeEmail.js';
 import { signOutDevice } from './sessions.js';
 import { reauthenticate, sendReauthCode, sendSignInCode, signIn } from './signIn.js';
+import { socialRoutes } from './social/routes.js';
 
 export function routes(app, context) {
   const anyone = { access: 'anyone' };
@@ -9,7 +10,7 @@ export function routes(app, context) {
   const fresh = { fresh: true };
 
   app.get('/auth/v1/options', { config: anyone }, async () => ({
-    providers: [],
+    providers: context.config.socialProviders?.map(({ name }) => ({ name })) ?? [],
     hint: context.config.signInHint ?? null,
   }));
 
@@ -27,6 +28,8 @@ export function routes(app, context) {
     { config: anyone, schema: { body: emailAndCodeSchema } },
     ({ body, ip }) => signIn(context, body, ip),
   );
+
+  socialRoutes(app, context);
 
   app.post('/auth/v1/reauth/code', { config: signedIn }, async ({ user, ip }, reply) => {
     await sendReauthCode(context, user, ip);

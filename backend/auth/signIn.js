@@ -10,10 +10,13 @@ const reauthChallenge = ({ deviceId, email }) => ({ subject: `reauth:${deviceId}
 export const sendSignInCode = (context, { email }, client) =>
   sendCode(context, { ...signInChallenge(email), client });
 
-export const signIn = (context, { email, code }, client) =>
-  redeemCode(context, { ...signInChallenge(email), code, client }, async (tx) =>
-    openSession(tx, context.config, await accountFor(tx, email)),
-  );
+/** `onProved(tx, account)` runs once the address is proved, and can still refuse. */
+export const signIn = (context, { email, code }, client, onProved) =>
+  redeemCode(context, { ...signInChallenge(email), code, client }, async (tx) => {
+    const account = await accountFor(tx, email);
+    await onProved?.(tx, account);
+    return openSession(tx, context.config, account);
+  });
 
 export const sendReauthCode = (context, user, client) =>
   sendCode(context, { ...reauthChallenge(user), client });

@@ -1,1 +1,3 @@
-export default {};
+import { routes } from './routes.js';
+
+export default { routes };

@@ -1,0 +1,46 @@
+import {
+  PHONE_RETURN_URL,
+  PHONE_STATE,
+  SOCIAL_RETURN_PATH,
+  socialExchangeSchema,
+  socialLinkSchema,
+  socialReturnSchema,
+  socialStartSchema,
+  WEB_RETURN_URL,
+} from '../../../rules/social.js';
+import { exchangeSocialCode, linkIdentity, startSocialSignIn } from './identities.js';
+import { connectProvider } from './provider.js';
+
+export function socialRoutes(app, context) {
+  const config = { access: 'anyone' };
+  const providers = new Map(
+    context.config.socialProviders?.map((each) => [each.name, connectProvider(each, context)]),
+  );
+
+  app.post(
+    '/auth/v1/social/start',
+    { config, schema: { body: socialStartSchema } },
+    ({ body, ip }) => startSocialSignIn(context, providers.get(body.provider), ip),
+  );
+
+  // Providers want an https address, and an app has none. The code is useless without the verifier.
+  app.get(
+    SOCIAL_RETURN_PATH,
+    { config, schema: { querystring: socialReturnSchema } },
+    ({ query }, reply) => {
+      const target = query.state?.startsWith(PHONE_STATE) ? PHONE_RETURN_URL : WEB_RETURN_URL;
+      const answer = new URLSearchParams(Object.entries(query).filter(([, value]) => value));
+      return reply.redirect(`${target}?${answer}`);
+    },
+  );
+
+  app.post(
+    '/auth/v1/social/exchange',
+    { config, schema: { body: socialExchangeSchema } },
+    ({ body, ip }) => exchangeSocialCode(context, providers, body, ip),
+  );
+
+  app.post('/auth/v1/social/link', { config, schema: { body: socialLinkSchema } }, ({ body, ip }) =>
+    linkIdentity(context, body, ip),
+  );
+}

@@ -1,0 +1,51 @@
+import { MAX_REPLIES, THREAD_FULL } from '../../rules/forum.js';
+import { found, invalidField, Refusal } from '../core/errors.js';
+import { idOrNull, newId } from '../core/ids.js';
+import { notify } from '../notifications/notify.js';
+import { lockPost, readPost, withReplies } from './posts.js';
+
+async function lockOpenThread(tx, user, id) {
+  await lockPost(tx, idOrNull(id));
+  const post = await readPost(tx, user, id);
+  if (post.parentId) throw invalidField('parentId', 'Reply to the post itself, not to a reply.');
+  if (post.hidden) throw new Refusal('wrong_status', 'A hidden post cannot be replied to.');
+  const { count } = await tx.one('SELECT count(*) FROM forum_posts WHERE parent_id = $1', [id]);
+  if (count >= MAX_REPLIES) throw new Refusal('wrong_status', THREAD_FULL);
+  return post;
+}
+
+export async function createPost(tx, user, { parentId, category, title, body }) {
+  const parent = parentId && (await lockOpenThread(tx, user, parentId));
+  const { id } = await tx.insert('forum_posts', {
+    id: newId(),
+    authorId: user.id,
+    ...(parent ? { parentId, category: parent.category } : { category, title }),
+    body,
+    createdAt: tx.now,
+  });
+  if (parent && parent.authorId !== user.id) {
+    await notify(tx, [{ userId: parent.authorId, kind: 'reply', targetId: parentId }]);
+  }
+  return { ...(await readPost(tx, user, id)), replies: [] };
+}
+
+export async function editPost(tx, user, id, { category, title, body }) {
+  const post = await lockPost(tx, id);
+  found(post.authorId === user.id, 'post');
+  const wanted = post.parentId ? { body } : { category, title, body };
+  const changed = Object.keys(wanted).filter((key) => wanted[key] && wanted[key] !== post[key]);
+  if (changed.length > 0) await tx.update('forum_posts', id, { ...wanted, editedAt: tx.now });
+  if (changed.includes('category')) {
+    await tx.query('UPDATE forum_posts SET category = $2 WHERE parent_id = $1', [id, category]);
+  }
+  return withReplies(tx, user, await readPost(tx, user, id));
+}
+
+/** Its replies and reports go with it. */
+export async function deletePost(db, user, id) {
+  const deleted = await db.one(
+    'DELETE FROM forum_posts WHERE id = $1 AND author_id = $2 RETURNING id',
+    [id, user.id],
+  );
+  found(deleted, 'post');
+}
