@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { api } from '../../api/api';
 import { NO_CONNECTION, page, refuse, renderApp, renderScreen, VET } from '../../testing/render';
 import { ownProfile, savedSchedule } from '../../testing/vetAccount';
 import VetOnboarding from './VetOnboarding';
@@ -94,6 +95,17 @@ describe('applying', () => {
     const { navigated } = await renderScreen(VetPending, accountOf(ownProfile()));
     await press(/Set your hours/);
     expect(navigated).toEqual([{ name: 'Availability' }]);
+  });
+
+  test('an approval that comes while hours are being edited keeps them', async () => {
+    const { server, store } = await renderApp(accountOf(ownProfile()));
+    await press(/Set your hours/);
+    await press('Saturday: Closed');
+    server.routes['GET /vets/v1/me'] = VERIFIED;
+    await act(async () => void store.dispatch(api.util.invalidateTags(['OwnVetProfile'])));
+
+    await screen.findByRole('button', { name: 'Dashboard' });
+    expect(screen.getByRole('button', { name: 'Saturday: 09:00 to 17:00' })).toBeOnTheScreen();
   });
 });
 
