@@ -60,10 +60,12 @@ await scene.owner.patch(`/pets/v1/${scene.sparePet.id}`, {
   allergies: ['NULL', '{a,b}', '"', '\\'],
   vaccinationNotes: 'One\nTwo\tThree\u2028Four',
 });
-// More than one entry's worth.
+// More than one entry's worth, with each reply stored before its post.
 await source.db.run(
-  `INSERT INTO assistant_messages (id, user_id, role, text, created_at)
-   SELECT gen_random_uuid(), $1, 'model', repeat('🐕', n % 50 + 1), $2 FROM generate_series(1, 1500) n`,
+  `INSERT INTO forum_posts (id, author_id, parent_id, category, title, body, created_at)
+   SELECT md5(n::text)::uuid, $1, CASE WHEN n < 1500 THEN md5('1500')::uuid END, 'general',
+     CASE WHEN n = 1500 THEN 'A long thread' END, repeat('🐕', n % 50 + 1), $2
+   FROM generate_series(1, 1500) n`,
   [scene.owner.user.id, source.now()],
 );
 await backUp(source.db, BACKUP);

@@ -2,7 +2,7 @@
 // A caller who is not named gets 401 when signed out, and otherwise 403.
 import { STAND_IN_CODE as code } from '../../standIn/index.js';
 import { hoursOn, samplePhoto, vetApplication } from '../../testing/people.js';
-import { ARTICLE, NEW_EMAIL } from './scene.js';
+import { ARTICLE, NEW_EMAIL, POST } from './scene.js';
 
 const all =
   (...names) =>
@@ -47,6 +47,14 @@ const accounts = () => ({
     body: { email, code },
     is: { ...parties(200), admin: 400 },
   },
+  // No provider is set up here, so everyone gets as far as being told so.
+  'POST /auth/v1/social/start': { body: { provider: 'Example' }, is: anyone(404) },
+  'GET /auth/v1/social/return': { query: { state: 'x', code: 'x' }, is: anyone(302) },
+  'POST /auth/v1/social/exchange': {
+    body: { code: 'x', codeVerifier: 'x', nonce: 'x', redirectUri: 'x' },
+    is: anyone(400),
+  },
+  'POST /auth/v1/social/link': { body: { ticket: 'x', email, code }, is: anyone(400) },
   'GET /users/v1/me': { is: signedIn(200) },
   'PATCH /users/v1/me': { body: { city: 'Bath' }, is: signedIn(200) },
   'POST /users/v1/me/role': {
@@ -152,9 +160,28 @@ const care = ({ article, draft }) => ({
   },
 });
 
+const forum = ({ post: { id } }) => ({
+  'GET /forum/v1/posts': { is: anyRole(200) },
+  'POST /forum/v1/posts': { body: POST, is: anyRole(201) },
+  'GET /forum/v1/posts/:id': { id, is: anyRole(200) },
+  'PATCH /forum/v1/posts/:id': { id, body: POST, is: { ...anyRole(404), owner: 200 } },
+  'DELETE /forum/v1/posts/:id': { id, is: { ...anyRole(404), owner: 204 } },
+  'POST /forum/v1/posts/:id/reports': {
+    id,
+    body: { reason: 'Spam' },
+    is: { ...anyRole(201), owner: 400 },
+  },
+  'GET /forum/v1/reports': { is: { admin: 200 } },
+  'POST /forum/v1/posts/:id/hide': { fresh: true, id, is: { admin: 204 } },
+  'POST /forum/v1/posts/:id/dismiss': { fresh: true, id, is: { admin: 204 } },
+});
+
 /** By route: `{is, id, query, body, first, fresh}`. `first(caller)` prepares for the request. */
 export const expectationsIn = (scene) =>
-  Object.assign({}, ...[accounts, records, directory, visits, care].map((part) => part(scene)));
+  Object.assign(
+    {},
+    ...[accounts, records, directory, visits, care, forum].map((part) => part(scene)),
+  );
 
 export const expectedStatus = ({ is }, caller) =>
   is[caller] ?? (caller === 'signedOut' ? 401 : 403);

@@ -15,6 +15,7 @@ import {
 export const HEALTH_DETAIL = 'Pancreatitis';
 export const NEW_EMAIL = 'new@example.test';
 export const ARTICLE = { title: 'Bee stings', topic: 'stings', steps: [{ text: 'Keep calm.' }] };
+export const POST = { category: 'general', title: 'Muddy paws', body: 'Any tips?' };
 
 const CLOSED = { availability: { rules: [] } };
 // Few hours, so that the scene stays small.
@@ -49,12 +50,16 @@ export async function makeScene(server) {
   const photoId = await upload(owner, 'pet');
   await owner.patch(`/pets/v1/${owner.pet.id}`, { photoId });
   await owner.post('/assistant/v1/messages', { text: `What is ${HEALTH_DETAIL}?` });
+  const post = await owner.post('/forum/v1/posts', POST);
+  await vet.post('/forum/v1/posts', { parentId: post.id, body: 'A towel by the door.' });
+  await admin.post(`/forum/v1/posts/${post.id}/reports`, { reason: 'Off topic' });
   await owner.put(`/availability/v1/${unrelatedVet.id}/alert`);
   return {
     ...callers,
     callers,
     begun,
     photoId,
+    post,
     requested: await book(owner, vet, { reason: HEALTH_DETAIL }),
     byVideo: await bookConfirmed(owner, vet, {
       visitType: 'video',
