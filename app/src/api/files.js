@@ -20,8 +20,6 @@ export const { useGetFileQuery, useUploadPhotoMutation } = api.injectEndpoints({
           url: '/files/v1',
           method: 'post',
           params: { purpose },
-          // Left alone, axios labels a phone's form as URL-encoded, which Android refuses to send.
-          headers: { 'Content-Type': 'multipart/form-data' },
           timeout: UPLOAD_TIMEOUT,
           data,
         };

@@ -1,5 +1,6 @@
-import { Fragment } from 'react';
+import { Fragment, useLayoutEffect } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   ScrollView,
@@ -33,6 +34,10 @@ export function Dialog({
   onCancel,
 }) {
   const { width, height } = useWindowDimensions();
+  // A keyboard that is already up would cover the dialog, which hears only of its next move.
+  useLayoutEffect(() => {
+    if (visible && !isNativeModal) Keyboard.dismiss();
+  }, [visible]);
   if (!visible) return null;
 
   return (

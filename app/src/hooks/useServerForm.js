@@ -45,12 +45,15 @@ export function useServerForm({ schema, onSubmit, ...options }) {
     }
   }
 
+  // In a longer form, the faulty field may be scrolled out of sight.
+  const pointsAtFields = Object.keys(errors).length > 0 && Object.keys(form.getValues()).length > 1;
+
   return {
     ...form,
     submit,
     busy,
     /** Why the last submit failed. */
-    failure: refusal ?? (Object.keys(errors).length > 0 ? CHECK_FIELDS : null),
+    failure: refusal ?? (pointsAtFields ? CHECK_FIELDS : null),
     /** As `failure`, but only what no field shows. */
     refusal,
     unsaved: isDirty && !busy,

@@ -12,6 +12,8 @@ export function linkingFor({ tabs, stack, first }) {
   const hasTabs = tabs.length > 0;
   return {
     prefixes: ['pethealthcare://'],
+    // A phone reports its launch link for as long as the app runs, also to the next person.
+    ...(launched && !awaitedPath && { getInitialURL: () => null }),
     config: {
       initialRouteName: first,
       screens: { ...(hasTabs && { [TABS]: { screens: pathsOf(tabs) } }), ...pathsOf(stack) },
