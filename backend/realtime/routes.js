@@ -1,14 +1,19 @@
 import websocket from '@fastify/websocket';
+import { SECOND } from '../../rules/time.js';
 import { receiveBroadcasts } from '../core/events.js';
 import { serveSocket } from './connection.js';
 import { resync } from './resync.js';
 import { createSwitchboard } from './switchboard.js';
 
 const MAX_FRAME_BYTES = 1024;
+// A sleeping phone never answers a close frame, and would hold up the server's stop.
+const CLOSE_TIMEOUT = SECOND;
 
 export async function routes(app, context) {
   const switchboard = createSwitchboard();
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_TIMEOUT },
+  });
   await receiveBroadcasts(context.db, {
     onMessage: switchboard.deliver,
     onListening: () => resync(context, switchboard),
