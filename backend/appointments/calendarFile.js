@@ -22,5 +22,6 @@ export function calendarFileOf(visit) {
       .filter(Boolean)
       .join('\n'),
   });
-  return calendar.toString();
+  // Every line must end in CRLF, and the library leaves the last one open.
+  return `${calendar}\r\n`;
 }

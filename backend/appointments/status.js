@@ -20,11 +20,12 @@ export function refreshVisit(tx, visit, targetId = visit.id) {
   }
 }
 
-/** A visit shows its vet's details, and whether they are still listed. */
+/** A visit shows its vet's details, and whether they are still listed. So does its calendar file. */
 export async function refreshVisitsOfVet(tx, vetId) {
   const upcoming = await tx.query(
-    `SELECT a.id, owner_id, user_id AS vet_user_id FROM appointments a JOIN vets v ON v.id = vet_id
-     WHERE vet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2`,
+    `UPDATE appointments a SET revision = revision + 1 FROM vets v
+     WHERE v.id = $1 AND vet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2
+     RETURNING a.id, owner_id, user_id AS vet_user_id`,
     [vetId, tx.now],
   );
   for (const visit of upcoming) refreshVisit(tx, visit);

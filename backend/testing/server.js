@@ -6,6 +6,16 @@ import { createPostgresDatabase, POSTGRES_URL } from './databases.js';
 /** A Thursday, at noon in London. */
 export const NOW = '2027-01-28T12:00:00.000Z';
 
+/** Moves a stand-in's clock forward and runs the jobs that are due. */
+export async function setClockOf(url, now) {
+  const response = await fetch(`${url}/__stand-in/clock`, {
+    method: 'PUT',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ now: new Date(now) }),
+  });
+  assert.equal(response.status, 204, await response.text());
+}
+
 /**
  * A stand-in on an empty database: PostgreSQL under `test:postgres`, or else PGlite in memory.
  * It stops when the current test, or the file, ends. `options` are `startStandIn`'s.
@@ -20,15 +30,7 @@ export async function startTestServer(options = {}) {
   });
   const { db, clock, mailer, config } = server.context;
 
-  /** Moves the clock forward and runs the jobs that are due. */
-  async function setClock(now) {
-    const response = await fetch(`${server.url}/__stand-in/clock`, {
-      method: 'PUT',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ now: new Date(now) }),
-    });
-    assert.equal(response.status, 204, await response.text());
-  }
+  const setClock = (now) => setClockOf(server.url, now);
 
   return {
     ...server,
