@@ -129,7 +129,8 @@ export const reference = (label) => printable(label, 100, (value) => value.toLow
 
 export const email = () => {
   const message = 'Enter an email address, such as name@example.com.';
-  return tidied(message, (value) => value.toLowerCase())
+  // A phone's keyboard curls the apostrophe in o'neil@example.com.
+  return tidied(message, (value) => value.toLowerCase().replace(/[‘’]/g, "'"))
     .max(254, message)
     .email(message)
     .required(message);

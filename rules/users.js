@@ -8,7 +8,9 @@ const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;
 
 export const code = () =>
   line('Code', 40)
-    .transform((value) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+    .transform((value) =>
+      typeof value === 'string' ? value.normalize('NFKC').replace(/[\s-]/g, '') : value,
+    )
     .required(CODE_MESSAGE)
     .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_MESSAGE);
 

@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { bookingSchema, confirmSchema } from './appointments.js';
+import { availabilitySchema } from './availability.js';
+import { listQuery } from './fields.js';
+import { petSchema } from './pets.js';
+import { emailAndCodeSchema, settingsSchema } from './users.js';
+
+const OPTIONS = { context: { now: new Date('2027-01-28T12:00:00Z') } };
+
+const PET = { name: 'Biscuit', species: 'dog' };
+
+/** `reads` pairs what is typed with what it means. Each of `refuses` must be faulted at the field. */
+function field(schema, name, { reads, refuses }) {
+  const read = (typed) => schema.pick([name]).validateSync({ [name]: typed }, OPTIONS)[name];
+  test(`${name} is read as people type it, or refused in a sentence`, () => {
+    for (const [typed, meant] of reads) assert.deepEqual(read(typed), meant, JSON.stringify(typed));
+    for (const typed of refuses) {
+      const fault = { path: new RegExp(`^${name}`), message: /^[A-Z][^`]*(\.|:\/\/)$/ };
+      assert.throws(() => read(typed), fault, JSON.stringify(typed));
+    }
+  });
+}
+
+const allMean = (meant, ...spellings) => spellings.map((typed) => [typed, meant]);
+
+field(petSchema, 'name', {
+  reads: [
+    ...allMean('Mr Zoë', ' Mr  Zoë\n', 'Mr\u00a0Zoe\u0308', '\ufeffMr Zoë\u200b'),
+    ['🐕'.repeat(40), '🐕'.repeat(40)],
+    ['<b>Rex</b>', '<b>Rex</b>'],
+  ],
+  refuses: [undefined, null, '', ' \u200b ', 'x'.repeat(41), 'a\0b', '\ud800', ['Rex'], {}],
+});
+
+field(petSchema, 'species', {
+  reads: allMean('dog', 'Dog', ' DOG '),
+  refuses: ['dragon', '', 1],
+});
+
+field(petSchema, 'weightKg', {
+  reads: [
+    ...allMean(8.5, 8.5, '8,5', '8.5', ' 8,50 kg ', '8.5KG'),
+    ...allMean(0.03, ',03', '0,030'),
+    ...allMean(null, '', ' ', null),
+  ],
+  refuses: [0, -1, 1000, '8 5', '8,5,1', '1e2', '19 lb', 'heavy', true, [8]],
+});
+
+field(petSchema, 'birthDate', {
+  reads: [...allMean('2020-02-09', '2020-2-9', '2020/02/09', ' 2020.02.09 '), ['', null]],
+  refuses: ['09/02/2020', '2021-02-29', '2020-13-01', '0020-02-09', '2027-01-29', 2020],
+});
+
+field(petSchema, 'allergies', {
+  reads: [[[' Chicken ', '', ' '], ['Chicken']]],
+  refuses: ['Chicken', [null], [{}], Array(51).fill('x'), ['x'.repeat(201)]],
+});
+
+field(emailAndCodeSchema, 'email', {
+  reads: allMean(
+    "o'neil+vet@example.test",
+    " O'Neil+Vet@Example.TEST ",
+    'o’neil+vet@example.test',
+    "\u202ao'neil+vet@example.test\u202c",
+  ),
+  refuses: [
+    '',
+    'ana',
+    'ana@',
+    'a@example.test, b@example.test',
+    'a@example.test\r\nBcc: b@example.test',
+  ],
+});
+
+field(emailAndCodeSchema, 'code', {
+  reads: allMean('012345', '012345', ' 012 345 ', '012-345', '0 1 2\u00a03 4 5', '０１２３４５'),
+  refuses: ['', '12345', '1234567', 'abcdef'],
+});
+
+field(settingsSchema, 'phone', {
+  reads: [
+    ['\u202d+44 (0)117 496\u20110123\u202c', '+44 (0)117 496\u20110123'],
+    ['', null],
+  ],
+  refuses: ['call me', '123', 'tel:01174960123'],
+});
+
+field(bookingSchema, 'startAt', {
+  reads: ['2027-02-01T09:00:00.000Z', '2027-02-01T09:00+05:45'].map((each) => [each, each]),
+  refuses: ['2027-02-01T09:00:00', '2027-02-01', '2027-02-30T09:00:00Z', '2027-02-01T25:00:00Z', 1],
+});
+
+field(bookingSchema, 'reason', {
+  reads: [[' Coughs\r\n\r\nat night ', 'Coughs\n\nat night']],
+  refuses: ['\n', 'x'.repeat(501)],
+});
+
+field(confirmSchema, 'videoLink', {
+  reads: [[' HTTPS://video.example.test/Room?a=B ', 'https://video.example.test/Room?a=B']],
+  refuses: [
+    'http://example.test',
+    'javascript:alert(1)',
+    'https://',
+    'https://a.test@b.test',
+    'https://a.test/b c',
+  ],
+});
+
+field(listQuery(), 'limit', {
+  reads: [...allMean(20, undefined, ''), ['1', 1], ...allMean(100, '100', '5000')],
+  refuses: ['0', '-1', '1.5', 'all'],
+});
+
+test('unknown keys are dropped, whatever they are called', () => {
+  const odd = JSON.parse('{"constructor": 1, "__proto__": {"breed": "x"}, "toString": 2}');
+  assert.deepEqual(petSchema.validateSync({ ...odd, ...PET }, OPTIONS), PET);
+});
+
+test('weekly hours may touch, but not overlap, run backwards or be shorter than a slot', () => {
+  const check = (...ranges) =>
+    availabilitySchema.validateSync({
+      slotMinutes: 30,
+      rules: ranges.map(([startMinute, endMinute]) => ({ weekday: 0, startMinute, endMinute })),
+    });
+  assert.equal(check([600, 1440], [0, 30], [30, 600]).rules.length, 3);
+  assert.throws(() => check([599, 700], [540, 600]), /Sunday has hours that overlap/);
+  assert.throws(() => check([540, 900], [600, 660]), /Sunday has hours that overlap/);
+  assert.throws(() => check([600, 540]), /Sunday has hours that end before/);
+  assert.throws(() => check([540, 569]), /Sunday has hours shorter than one 30-minute slot/);
+  assert.throws(() => check([540, 1441]), /End must be a number from 1 to 1440/);
+});
