@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { DAY, MINUTE } from '../../rules/time.js';
+import { clientOf, refused } from '../testing/client.js';
+import { book, newAdmin, newOwner, newVet, samplePhoto, upload } from '../testing/people.js';
+import { startTestServer } from '../testing/server.js';
+import { act, outcomeOf } from '../testing/visits.js';
+
+const server = await startTestServer();
+
+const view = (client, id) => client.get(`/files/v1/${id}`);
+const whoSees = (id, ...clients) => Promise.all(clients.map((each) => outcomeOf(view(each, id))));
+
+async function ownerWithPetPhoto() {
+  const owner = await newOwner(server.url);
+  const photoId = await upload(owner, 'pet');
+  await owner.patch(`/pets/v1/${owner.pet.id}`, { photoId });
+  return { owner, photoId };
+}
+
+test('a photo comes back upright and without its location', async () => {
+  const owner = await newOwner(server.url);
+  const sideways = await samplePhoto(80, 40)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 27/1 0/1' } })
+    .jpeg()
+    .toBuffer();
+  assert.ok((await sharp(sideways).metadata()).exif);
+  const served = await view(owner, await upload(owner, 'pet', sideways));
+  const { width, height, exif, xmp, orientation } = await sharp(served).metadata();
+  assert.deepEqual([width, height], [40, 80]);
+  assert.deepEqual([exif, xmp, orientation], [undefined, undefined, undefined]);
+});
+
+test('JPEG, PNG and WebP are taken, whatever the file is called, and nothing else', async () => {
+  const owner = await newOwner(server.url);
+  for (const format of ['jpeg', 'png', 'webp']) {
+    const id = await upload(owner, 'pet', await samplePhoto().toFormat(format).toBuffer());
+    const { headers } = await owner.attempt('GET', `/files/v1/${id}`);
+    assert.equal(headers.get('content-type'), 'image/jpeg');
+  }
+  const others = [
+    '',
+    'Dear vet',
+    '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+    await samplePhoto().gif().toBuffer(),
+    (await samplePhoto().png().toBuffer()).subarray(0, 60),
+  ];
+  for (const bytes of others) {
+    assert.match(
+      (await refused(upload(owner, 'pet', bytes), 400, 'invalid')).message,
+      /not a photo/,
+    );
+  }
+});
+
+test('a photo may be exactly 5 MB', async () => {
+  const owner = await newOwner(server.url);
+  const jpeg = await samplePhoto().jpeg().toBuffer();
+  const ofSize = (bytes) => upload(owner, 'pet', Buffer.concat([jpeg], bytes));
+  await ofSize(5 * 1024 * 1024);
+  assert.match((await refused(ofSize(5 * 1024 * 1024 + 1), 413, 'too_large')).message, /5 MB/);
+});
+
+test("a pet's photo is for its owner, and for a vet only through a visit", async () => {
+  const { owner, photoId } = await ownerWithPetPhoto();
+  const vet = await newVet(server.url);
+  const strangers = [vet, await newOwner(server.url), await newAdmin(server.url)];
+  assert.deepEqual(await whoSees(photoId, ...strangers), Array(3).fill('not_found'));
+  await refused(view(clientOf(server.url), photoId), 401, 'unauthenticated');
+  const visit = await book(owner, vet);
+  assert.deepEqual(await whoSees(photoId, owner, vet), ['ok', 'ok']);
+  await act(owner, 'cancel', visit);
+  assert.deepEqual(await whoSees(photoId, owner, vet), ['ok', 'not_found']);
+});
+
+test("a vet's photo is public while they are listed, and then stays with their clients", async () => {
+  const vet = await newVet(server.url);
+  const [client, other] = [await newOwner(server.url), await newOwner(server.url)];
+  const photoId = await upload(vet, 'profile');
+  assert.deepEqual(await whoSees(photoId, vet, other), ['ok', 'not_found']);
+  await vet.patch('/vets/v1/me', { photoId });
+  await view(other, photoId);
+  await book(client, vet);
+  await (await newAdmin(server.url)).post(`/vets/v1/${vet.id}/suspend`);
+  assert.deepEqual(await whoSees(photoId, client, other), ['ok', 'not_found']);
+});
+
+test('a licence document is for freshly signed-in administrators only', async () => {
+  const vet = await newVet(server.url);
+  const { licenseDocId } = vet.profile;
+  const [owner, admin] = [await newOwner(server.url), await newAdmin(server.url)];
+  assert.deepEqual(await whoSees(licenseDocId, admin, vet, owner), [
+    'ok',
+    'not_found',
+    'not_found',
+  ]);
+  await refused(vet.patch('/vets/v1/me', { photoId: licenseDocId }), 400, 'invalid');
+  await server.advance(16 * MINUTE);
+  await refused(view(admin, licenseDocId), 401, 'reauth_required');
+});
+
+test("nobody can attach somebody else's photo, or upload for another role", async () => {
+  const { photoId } = await ownerWithPetPhoto();
+  const other = await newOwner(server.url);
+  for (const id of [photoId, 'nonsense']) {
+    const attach = other.patch(`/pets/v1/${other.pet.id}`, { photoId: id });
+    assert.ok((await refused(attach, 400, 'invalid')).fields.photoId);
+  }
+  await refused(upload(other, 'license'), 403, 'forbidden');
+  await refused(upload(other, 'banner'), 400, 'invalid');
+});
+
+test('a photo that nothing uses is cleared after a day', async () => {
+  const { owner, photoId } = await ownerWithPetPhoto();
+  const unused = await upload(owner, 'pet');
+  const vet = await newVet(server.url);
+  await server.advance(DAY + 1);
+  await view(owner, photoId);
+  await view(await newAdmin(server.url), vet.profile.licenseDocId);
+  await refused(view(owner, unused), 404, 'not_found');
+});
