@@ -92,3 +92,14 @@ test('a newcomer chooses a role, a name and a suggested city', async () => {
     city: 'Orléans',
   });
 });
+
+test('signing out works even when the server cannot be told', async () => {
+  const { server } = await renderApp({
+    user: { ...OWNER, role: null },
+    routes: { 'POST /auth/v1/sign-out': NO_CONNECTION },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  await screen.findByLabelText('Email');
+  expect(server.sent('POST /auth/v1/sign-out')).toHaveLength(1);
+});
