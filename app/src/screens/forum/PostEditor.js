@@ -1,5 +1,65 @@
+import {
+  MAX_POST_LENGTH,
+  MAX_TITLE_LENGTH,
+  postSchema,
+  replySchema,
+} from '../../../../rules/forum.js';
+import { useGetThreadQuery, useSavePostMutation } from '../../api/forum';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { useServerForm } from '../../hooks/useServerForm';
+import { CATEGORY_OPTIONS } from './categories';
 
-export default function PostEditor() {
-  return <Screen title="Write a post" />;
+function PostForm({ post: { id, parentId, category, title, body }, navigation }) {
+  const [savePost] = useSavePostMutation();
+  const form = useServerForm({
+    schema: parentId ? replySchema : postSchema,
+    defaultValues: { category, title: title ?? '', body: body ?? '' },
+    async onSubmit(values) {
+      const saved = await savePost({ id, ...values }).unwrap();
+      if (id) navigation.popTo('Thread', { postId: parentId ?? id });
+      else navigation.replace('Thread', { postId: saved.id });
+    },
+  });
+
+  return (
+    <Screen
+      title={id ? 'Edit post' : 'Write a post'}
+      footer={<SubmitButton form={form} title={id ? 'Save' : 'Post'} />}
+    >
+      {!parentId && (
+        <>
+          <ChoiceField form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
+          <TextField form={form} name="title" label="Title" limit={MAX_TITLE_LENGTH} />
+        </>
+      )}
+      <TextField
+        form={form}
+        name="body"
+        label="Message"
+        hint="Everyone who uses the app can read this, with your name."
+        limit={MAX_POST_LENGTH}
+        multiline
+      />
+      <DiscardGuard when={form.unsaved} />
+    </Screen>
+  );
+}
+
+/** Edits `postId`, a post or a reply, or else writes a new post in `category`. */
+export default function PostEditor({ route, navigation }) {
+  const { postId, category } = route.params ?? {};
+  const query = useGetThreadQuery(postId, { skip: !postId });
+  if (postId && !query.currentData) {
+    return (
+      <Screen title="Edit post">
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+  return <PostForm post={query.currentData ?? { category }} navigation={navigation} />;
 }

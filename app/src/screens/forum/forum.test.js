@@ -1,0 +1,97 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { tap, type } from '../../testing/ownerPath';
+import { ADMIN, NO_CONNECTION, OWNER, page, renderScreen } from '../../testing/render';
+import Forum from './Forum';
+import PostEditor from './PostEditor';
+import Reports from './Reports';
+import Thread from './Thread';
+
+const POSTS = '/forum/v1/posts';
+
+const postOf = (changes) => ({
+  id: 'ears',
+  authorId: 'someone',
+  author: { name: 'Alex Moreno', verifiedVet: false },
+  category: 'health',
+  title: 'Itchy ears',
+  body: 'Any advice?',
+  parentId: null,
+  replyCount: 0,
+  replies: [],
+  createdAt: '2027-01-28T12:00:00Z',
+  ...changes,
+});
+
+const openThread = (post, routes) =>
+  renderScreen(Thread, {
+    params: { postId: 'ears' },
+    routes: { [`GET ${POSTS}/ears`]: post, ...routes },
+  });
+
+test('the feed follows its tab, and offline offers a retry', async () => {
+  const { setOnline } = await renderScreen(Forum, {
+    routes: {
+      [`GET ${POSTS}`]: ({ params }) => page(params.category === 'health' ? [postOf()] : []),
+    },
+  });
+  await screen.findByText('Itchy ears');
+  await tap('Grooming', 'tab');
+  await screen.findByText('No posts here yet');
+  await setOnline(false);
+  await screen.findByText('Connect to the internet to open the forum');
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeTruthy();
+});
+
+test('a short title is refused at its field, and nothing is sent', async () => {
+  const { server } = await renderScreen(PostEditor, { params: { category: 'general' } });
+  await type('Title', 'Hi');
+  await type('Message', 'Hello all');
+  await tap('Post');
+  await screen.findByText('Title must be at least 5 characters.');
+  expect(server.sent(`POST ${POSTS}`)).toEqual([]);
+});
+
+test('a reply that fails is kept, and one that is sent is cleared', async () => {
+  const { server } = await openThread(postOf(), { [`POST ${POSTS}`]: NO_CONNECTION });
+  await type('Your reply', 'Ask your vet.');
+  await tap('Reply');
+  await screen.findByRole('alert');
+  expect(screen.getByDisplayValue('Ask your vet.')).toBeTruthy();
+
+  server.routes[`POST ${POSTS}`] = postOf({ id: 'reply' });
+  await tap('Reply');
+  await waitFor(() => expect(screen.queryByDisplayValue('Ask your vet.')).toBeNull());
+  expect(server.sent(`POST ${POSTS}`).at(-1).body).toEqual({
+    parentId: 'ears',
+    body: 'Ask your vet.',
+  });
+});
+
+test('an author sees that their post is hidden, and can edit it but not report it', async () => {
+  await openThread(postOf({ authorId: OWNER.id, hidden: true }));
+  await screen.findByText('Hidden by moderation');
+  expect(screen.getByRole('button', { name: 'Edit post' })).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Report post' })).toBeNull();
+  expect(screen.queryByLabelText('Your reply')).toBeNull();
+});
+
+test('the queue shows a post once, with every reason', async () => {
+  const reports = ['Spam', 'Rude'].map((reason) => ({
+    id: reason,
+    reason,
+    postId: 'ears',
+    post: postOf(),
+  }));
+  const { server } = await renderScreen(Reports, {
+    user: ADMIN,
+    routes: {
+      'GET /forum/v1/reports': () => page([...reports]),
+      [`POST ${POSTS}/ears/hide`]: () => void reports.splice(0),
+    },
+  });
+  expect(await screen.findAllByText('Itchy ears')).toHaveLength(1);
+  expect(screen.getAllByText(/Spam|Rude/)).toHaveLength(2);
+  await tap('Hide post');
+  await screen.findByText('No open reports');
+  expect(server.sent(`POST ${POSTS}/ears/hide`)).toHaveLength(1);
+});
