@@ -1,5 +1,52 @@
+import { useState } from 'react';
+import { useSignOutMutation } from '../../api/auth';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { ChangeEmail } from './ChangeEmail';
+import { NotificationSettings } from './NotificationSettings';
+import { ProfileSettings } from './ProfileSettings';
 
-export default function Settings() {
-  return <Screen title="Settings" />;
+export default function Settings({ navigation }) {
+  const user = useCurrentUser();
+  const [changingEmail, setChangingEmail] = useState(false);
+  const [signOut, signingOut] = useSignOutMutation();
+
+  return (
+    <Screen title="Settings">
+      <Section title="Profile">
+        <ProfileSettings user={user} />
+      </Section>
+      <Section title="Notifications">
+        <NotificationSettings user={user} />
+      </Section>
+      <Section title="Account">
+        <Card>
+          <DetailRow icon="email-outline" label="Email">
+            {user.email}
+          </DetailRow>
+          {user.role !== 'admin' && (
+            <Button kind="secondary" title="Change email" onPress={() => setChangingEmail(true)} />
+          )}
+          <Button
+            kind="secondary"
+            icon="logout"
+            title="Sign out"
+            busy={signingOut.isLoading}
+            onPress={signOut}
+          />
+          <Button
+            kind="dangerOutline"
+            icon="delete-outline"
+            title="Request data deletion"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Card>
+      </Section>
+      {changingEmail && <ChangeEmail onClose={() => setChangingEmail(false)} />}
+    </Screen>
+  );
 }

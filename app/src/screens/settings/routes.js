@@ -11,6 +11,13 @@ export default [
     component: lazyScreen(() => import('./Settings')),
   },
   {
+    name: 'DeleteAccount',
+    path: 'settings/delete',
+    title: 'Delete your data',
+    audiences: MEMBERS,
+    component: lazyScreen(() => import('./DeleteAccount')),
+  },
+  {
     name: 'RestoreAccount',
     path: 'restore',
     title: 'Restore your account',

@@ -1,0 +1,54 @@
+import { settingsSchema } from '../../../../rules/users.js';
+import { useUpdateMeMutation } from '../../api/users';
+import { Card } from '../../components/Card';
+import { CityField } from '../../components/form/CityField';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { useFlash } from '../../hooks/useFlash';
+import { useServerForm } from '../../hooks/useServerForm';
+
+const VETS_NAME = 'Owners see the name on your vet profile instead.';
+
+export function ProfileSettings({ user: { role, displayName, city, phone } }) {
+  const [updateMe] = useUpdateMeMutation();
+  const flash = useFlash();
+  const isOwner = role === 'owner';
+  const form = useServerForm({
+    schema: settingsSchema,
+    defaultValues: {
+      displayName: displayName ?? '',
+      ...(isOwner && { city: city ?? '', phone: phone ?? '' }),
+    },
+    async onSubmit(values) {
+      await updateMe(values).unwrap();
+      flash.success('Profile saved.');
+    },
+  });
+
+  return (
+    <Card>
+      <TextField
+        form={form}
+        name="displayName"
+        label="Your name"
+        autoComplete="name"
+        hint={role === 'vet' ? VETS_NAME : null}
+      />
+      {isOwner && (
+        <>
+          <CityField form={form} name="city" label="City" optional hint="Searches start here." />
+          <TextField
+            form={form}
+            name="phone"
+            label="Phone"
+            optional
+            inputMode="tel"
+            autoComplete="tel"
+            hint="Only vets you book with see it."
+          />
+        </>
+      )}
+      <SubmitButton form={form} title="Save profile" />
+    </Card>
+  );
+}
