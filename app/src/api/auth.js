@@ -14,7 +14,10 @@ export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSignInOptions: build.query({ query: () => '/auth/v1/options' }),
     requestCode: build.mutation({ query: post('code') }),
-    verifyCode: build.mutation({ query: post('verify'), onQueryStarted: startSession }),
+    verifyCode: build.mutation({
+      query: (data) => post(data.ticket ? 'social/link' : 'verify')(data),
+      onQueryStarted: startSession,
+    }),
     requestReauthCode: build.mutation({ query: post('reauth/code') }),
     reauthenticate: build.mutation({ query: post('reauth'), onQueryStarted: startSession }),
     signOut: build.mutation({

@@ -13,14 +13,15 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { WelcomeCard } from '../../components/WelcomeCard';
 import { useServerForm } from '../../hooks/useServerForm';
 
-export function CodeStep({ email, onBack, below }) {
+/** With a `ticket`, the code also ties a social identity to the account. */
+export function CodeStep({ email, ticket, onBack, below }) {
   const { data: options } = useGetSignInOptionsQuery();
   const [requestCode] = useRequestCodeMutation();
   const [verifyCode] = useVerifyCodeMutation();
   const form = useServerForm({
     schema: codeSchema,
     defaultValues: { code: '' },
-    onSubmit: ({ code }) => verifyCode({ email, code }).unwrap(),
+    onSubmit: ({ code }) => verifyCode({ email, code, ticket }).unwrap(),
   });
 
   return (

@@ -6,10 +6,13 @@ import { Callout } from '../../components/Callout';
 import { Chip } from '../../components/Chip';
 import { EmailField } from '../../components/form/EmailField';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { lazyScreen } from '../../components/lazyScreen';
 import { WelcomeCard } from '../../components/WelcomeCard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { selectSession } from '../../store/session';
 import { layout } from '../../styles/layout';
+
+const SocialSignIn = lazyScreen(() => import('./SocialSignIn'));
 
 export function EmailStep({ email, onCodeSent, below }) {
   const { expired } = useSelector(selectSession);
@@ -40,6 +43,9 @@ export function EmailStep({ email, onCodeSent, below }) {
       )}
       <EmailField form={form} hint="New here? The same code creates your account." />
       <SubmitButton form={form} title="Email me a code" />
+      {options?.providers.length > 0 && (
+        <SocialSignIn providers={options.providers} onCodeSent={onCodeSent} />
+      )}
       {options?.hint && (
         <Callout message={options.hint.text}>
           <View style={layout.wrap}>

@@ -6,8 +6,10 @@ import { EmailStep } from './EmailStep';
 export default function SignIn({ navigation }) {
   const [email, setEmail] = useState('');
   const [codeSent, setCodeSent] = useState(false);
+  const [socialTicket, setSocialTicket] = useState();
 
-  function onCodeSent(address) {
+  function onCodeSent(address, ticket) {
+    setSocialTicket(ticket);
     setEmail(address);
     setCodeSent(true);
   }
@@ -21,7 +23,12 @@ export default function SignIn({ navigation }) {
     />
   );
   return codeSent ? (
-    <CodeStep email={email} onBack={() => setCodeSent(false)} below={guideLink} />
+    <CodeStep
+      email={email}
+      ticket={socialTicket}
+      onBack={() => setCodeSent(false)}
+      below={guideLink}
+    />
   ) : (
     <EmailStep email={email} onCodeSent={onCodeSent} below={guideLink} />
   );

@@ -29,7 +29,8 @@ const outcomeOf = (request) =>
   );
 const enter = async (code) =>
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
-const closed = () => waitFor(() => expect(screen.queryAllByText("Confirm it's you").length).toBe(0));
+const closed = () =>
+  waitFor(() => expect(screen.queryAllByText("Confirm it's you").length).toBe(0));
 
 test('requests that need a fresh sign-in share one prompt, then resume as they were', async () => {
   const { server } = await start();
