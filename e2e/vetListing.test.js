@@ -18,6 +18,7 @@ test('a rejected vet applies again, and is approved, suspended and reinstated', 
   await see(vet, 'The number is wrong.');
   await press(vet, 'Apply again');
   await fillIn(vet, { 'Licence number': 'SAMPLE-9999' });
+  await assertAccessible(vet);
   await press(vet, 'Time zone');
   await fillIn(vet, { 'Search time zones': 'poland' });
   await press(vet, /Warsaw time/);

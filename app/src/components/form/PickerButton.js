@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useId, useState } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
 import { Dialog } from '../Dialog';
@@ -24,6 +24,7 @@ export function PickerButton({
   onPick,
 }) {
   const [wheel, setWheel] = useState(null);
+  const valueId = useId();
 
   function open() {
     Keyboard.dismiss();
@@ -35,15 +36,21 @@ export function PickerButton({
     onPick(wheel.draft);
   }
 
+  // A browser's button has no value, only a description.
+  const spokenValue =
+    Platform.OS === 'web'
+      ? { 'aria-describedby': valueId }
+      : { 'aria-valuetext': text || placeholder };
+
   return (
     <>
       <Touchable
         label={label}
-        aria-valuetext={text || placeholder}
+        {...spokenValue}
         onPress={open}
         style={[styles.button, invalid && inputStyles.invalid]}
       >
-        <Text color={text ? colors.body : colors.quiet} style={layout.fill}>
+        <Text id={valueId} color={text ? colors.body : colors.quiet} style={layout.fill}>
           {text || placeholder}
         </Text>
         <Icon name={icon} size={20} />
