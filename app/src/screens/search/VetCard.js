@@ -54,7 +54,13 @@ export const VetCard = memo(function VetCard({ vet, date, inView, ...face }) {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.md - 2, borderWidth: 2, borderColor: colors.card },
+  card: {
+    gap: space.sm,
+    marginBottom: space.gap,
+    padding: space.md - 2,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
   chosen: { borderColor: colors.primary },
   vet: { ...layout.row, gap: space.gap },
   name: { ...layout.row, gap: space.xs },

@@ -5,6 +5,7 @@ import { useListPetsQuery } from '../../api/pets';
 import { useSearchVetsQuery } from '../../api/vets';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
+import { space } from '../../styles/theme';
 import { VetCard } from './VetCard';
 
 const FIRST_SCREENFUL = 5;
@@ -75,13 +76,18 @@ export function VetResults({ search, round, chosenId, onFirstVet, onOpen, onPick
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={noteView}
       initialNumToRender={FIRST_SCREENFUL}
-      maxToRenderPerBatch={1}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       onEndReachedThreshold={2}
       windowSize={5}
+      ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.list}
     />
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: 0 } });
+// Cards carry their own margin, since the list leaves a `gap` out of its estimated lengths.
+const styles = StyleSheet.create({
+  list: { gap: 0, paddingHorizontal: 0 },
+  header: { marginBottom: space.gap },
+});
