@@ -23,9 +23,16 @@ const inboxOf = (person) => person.get('/notifications/v1');
 const emailsTo = ({ user }) => mail.to(user.email).filter(({ text }) => !text.includes('code:'));
 const subjectsTo = (person) => emailsTo(person).map(({ subject }) => subject);
 
+/** A scene whose vet has read the notice of their approval. */
+async function newQuietScene() {
+  const scene = await newScene(server);
+  await scene.vet.post('/notifications/v1/read');
+  return scene;
+}
+
 describe('the list', () => {
   test('is newest first, even within one instant, and counts the unread', async () => {
-    const { owner, vet, at } = await newScene(server);
+    const { owner, vet, at } = await newQuietScene();
     const visit = await bookConfirmed(owner, vet, { startAt: at(50), visitType: 'video' });
     await vet.patch(`/appointments/v1/${visit.id}`, { videoLink: 'https://example.test' });
     await act(vet, 'cancel', visit);
@@ -53,7 +60,7 @@ describe('the list', () => {
   });
 
   test("has a visit's notices marked read by opening, acting on or moving it", async () => {
-    const { owner, vet, at } = await newScene(server);
+    const { owner, vet, at } = await newQuietScene();
     const opened = await bookConfirmed(owner, vet, { startAt: at(50) });
     const moved = await bookConfirmed(owner, vet, { startAt: at(51) });
     assert.equal((await inboxOf(vet)).unreadCount, 0);
@@ -78,7 +85,7 @@ describe('mail', () => {
   });
 
   test('tells once of a notice still unread after 2 minutes, without health data', async () => {
-    const { owner, vet, at } = await newScene(server);
+    const { owner, vet, at } = await newQuietScene();
     await owner.patch(`/pets/v1/${owner.pet.id}`, { conditions: ['Diabetes'] });
     await bookConfirmed(owner, vet, { startAt: at(50), reason: 'Lump' });
     await server.advance(2 * MINUTE - 1);
@@ -93,7 +100,7 @@ describe('mail', () => {
   });
 
   test('is silenced by the toggle, and the list is not', async () => {
-    const { owner, vet, at } = await newScene(server);
+    const { owner, vet, at } = await newQuietScene();
     await owner.patch('/users/v1/me', { notificationsOn: false });
     await bookConfirmed(owner, vet, { startAt: at(50) });
     await server.advance(2 * MINUTE);
@@ -101,7 +108,7 @@ describe('mail', () => {
   });
 
   test('that is refused fails no booking, and is sent once when the server is back', async () => {
-    const { owner, vet, at } = await newScene(server);
+    const { owner, vet, at } = await newQuietScene();
     mail.greet = (answer) => answer(Object.assign(new Error('Down'), { responseCode: 421 }));
     await book(owner, vet, { startAt: at(200) });
     await refused(owner.post('/auth/v1/reauth/code'), 503, 'unavailable');
@@ -113,7 +120,7 @@ describe('mail', () => {
   });
 
   test('that hangs holds up no booking', async () => {
-    const { owner, vet, at } = await newScene(server);
+    const { owner, vet, at } = await newQuietScene();
     await book(owner, vet, { startAt: at(50) });
     const waiting = [];
     mail.greet = (accept) => waiting.push(accept);
