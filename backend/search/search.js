@@ -33,14 +33,14 @@ async function fewMatchingVets(db, filters) {
   return ids.length <= FEW_VETS ? ids : null;
 }
 
-const startsOf = (card) => card.starts.map((seconds) => seconds * SECOND);
+const placeOf = ({ id, nextSlots: [first] }) => [first ? first * SECOND : LAST_NUMBER, id];
 
 function presentCard(card) {
-  const { id, fullName, clinicName, city, address, speciesTreated, timezone, photoId } = card;
-  const nextSlots = startsOf(card).map((startAt) =>
-    presentSlot({ startAt, utcOffsetMinutes: utcOffsetMinutes(timezone, startAt) }),
-  );
-  return { id, fullName, clinicName, city, address, speciesTreated, timezone, photoId, nextSlots };
+  const nextSlots = card.nextSlots.map((seconds) => {
+    const startAt = seconds * SECOND;
+    return presentSlot({ startAt, utcOffsetMinutes: utcOffsetMinutes(card.timezone, startAt) });
+  });
+  return { ...card, nextSlots };
 }
 
 /** Listed vets, soonest free slot first. */
@@ -51,6 +51,6 @@ export async function searchVets(db, { city, species, date, q, cursor, limit }, 
   const window = windowOn(date, now);
   const after =
     startAt < window.from ? { startAt: window.from, vetId: FIRST_ID } : { startAt, vetId };
-  const cards = await db.query(...pageStatement(filters, { window, after, limit }));
-  return pageOf(cards, limit, (card) => [startsOf(card)[0] ?? LAST_NUMBER, card.id], presentCard);
+  const { cards } = await db.one(...pageStatement(filters, { window, after, limit }));
+  return pageOf(cards, limit, placeOf, presentCard);
 }

@@ -7,8 +7,8 @@ const SLOTS_A_CARD = 3;
 // Vets with nothing free sort as though their next slot were at the end of time.
 const NEVER = `'${new Date(LAST_NUMBER).toISOString()}'::timestamptz`;
 
-const PLAIN_COLUMNS = 'v.id, v.full_name, v.clinic_name, v.city, v.address, v.timezone, v.photo_id';
-const CARD = `${PLAIN_COLUMNS}, v.species_treated`;
+const CARD = `v.id, v.full_name AS "fullName", v.clinic_name AS "clinicName", v.city, v.address,
+  v.species_treated AS "speciesTreated", v.timezone, v.photo_id AS "photoId"`;
 
 const all = (...conditions) => conditions.filter(Boolean).join(' AND ');
 
@@ -72,7 +72,7 @@ const byLookingUpVets = (param, { vetIds, date }, { bookable, cursor, count }) =
     WHERE (coalesce(first.start_at, ${NEVER}), id) > ${cursor} ${date ? 'AND first.start_at IS NOT NULL' : ''}
     ORDER BY 2, 1 LIMIT ${count}) soonest USING (id)`;
 
-/** The cards that follow `after`, which is inside the window, with their next slots' `starts`. */
+/** The cards that follow `after`, which is inside the window, with `nextSlots` as seconds since 1970. */
 export const pageStatement = (filters, { window, after, limit }) =>
   statement((param) => {
     const from = param(new Date(window.from));
@@ -89,8 +89,11 @@ export const pageStatement = (filters, { window, after, limit }) =>
     };
     const page = (filters.vetIds ? byLookingUpVets : byScanningSlots)(param, filters, parts);
     const nextSlots = firstSlotOf('v.id', `f.start_at >= v.start_at AND ${inRange}`, SLOTS_A_CARD);
+    // One JSON value: the driver takes longer over 200 separate ones than the database does.
     return `
-      SELECT ${PLAIN_COLUMNS}, to_json(species_treated) AS species_treated,
-        to_json(ARRAY(SELECT date_part('epoch', start_at) FROM (${nextSlots}) next)) AS starts
-      FROM (${page}) v ORDER BY v.start_at, v.id`;
+      SELECT to_json(ARRAY(
+        SELECT card FROM (${page}) v, LATERAL (
+          SELECT id, "fullName", "clinicName", city, address, "speciesTreated", timezone, "photoId",
+            ARRAY(SELECT date_part('epoch', start_at)::bigint FROM (${nextSlots}) next) AS "nextSlots") card
+        ORDER BY v.start_at, v.id)) AS cards`;
   });
