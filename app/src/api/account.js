@@ -1,5 +1,5 @@
 import { signedOut } from '../store/session';
-import { api } from './api';
+import { api, onSuccess } from './api';
 import { adoptUser } from './users';
 
 const DELETION = '/users/v1/me/deletion';
@@ -21,11 +21,7 @@ export const {
     requestDeletion: build.mutation({
       query: () => ({ url: DELETION, method: 'post', data: {} }),
       invalidatesTags: (_, failure) => (failure ? ['Appointment'] : []),
-      onQueryStarted: (_, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          () => dispatch(signedOut()),
-          () => {}, // the caller shows the failure
-        ),
+      onQueryStarted: onSuccess((_, { dispatch }) => dispatch(signedOut())),
     }),
     undoDeletion: build.mutation({
       query: () => ({ url: DELETION, method: 'delete' }),

@@ -50,6 +50,19 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** An `onQueryStarted` that runs `effect(answer, lifecycle, argument)` on success only. */
+export const onSuccess = (effect) => (argument, lifecycle) =>
+  lifecycle.queryFulfilled.then(
+    ({ data }) => effect(data, lifecycle, argument),
+    () => {}, // the caller shows the failure
+  );
+
+/** An `onQueryStarted` for a write that answers with what the query `endpoint` would now read. */
+export const answerBecomes = (endpoint) =>
+  onSuccess((saved, { dispatch }) =>
+    dispatch(api.util.updateQueryData(endpoint, undefined, () => saved)),
+  );
+
 const withoutBlanks = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
 

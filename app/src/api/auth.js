@@ -1,16 +1,14 @@
 import { signedIn, signedOut } from '../store/session';
-import { api } from './api';
+import { api, onSuccess } from './api';
 
 const post = (path) => (data) => ({ url: `/auth/v1/${path}`, method: 'post', data: data ?? {} });
 
 /** An `onQueryStarted` for endpoints that answer `{ token, user }`. */
-export const startSession = (_, { dispatch, queryFulfilled }) =>
-  queryFulfilled.then(
-    ({ data }) => data?.token && dispatch(signedIn(data)),
-    () => {}, // the caller shows the failure
-  );
+export const startSession = onSuccess(
+  (answer, { dispatch }) => answer?.token && dispatch(signedIn(answer)),
+);
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSignInOptions: build.query({ query: () => '/auth/v1/options' }),
     requestCode: build.mutation({ query: post('code') }),

@@ -1,4 +1,4 @@
-import { api } from './api';
+import { answerBecomes, api } from './api';
 
 export const { useGetAvailabilityQuery, usePreviewAvailabilityQuery, useSaveAvailabilityMutation } =
   api.injectEndpoints({
@@ -13,11 +13,7 @@ export const { useGetAvailabilityQuery, usePreviewAvailabilityQuery, useSaveAvai
       }),
       saveAvailability: build.mutation({
         query: (data) => ({ url: '/availability/v1/me', method: 'put', data }),
-        async onQueryStarted(_schedule, { dispatch, queryFulfilled }) {
-          const saved = await queryFulfilled.catch(() => null);
-          if (!saved) return;
-          dispatch(api.util.updateQueryData('getAvailability', undefined, () => saved.data));
-        },
+        onQueryStarted: answerBecomes('getAvailability'),
         invalidatesTags: ['Availability'],
       }),
     }),

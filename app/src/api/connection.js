@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { API_URL } from '../config/server';
 import { connectionChanged, selectOnline } from '../store/connection';
+import { onForeground } from '../utils/onForeground';
 import { api } from './api';
 
 /** Tracks whether our server can be reached, and refetches on reconnect and on foreground. */
@@ -21,12 +21,10 @@ export function watchConnection(store) {
     store.dispatch(connectionChanged(online));
     if (online) store.dispatch(onOnline());
   });
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') store.dispatch(onFocus());
-  });
+  const stopForeground = onForeground(() => store.dispatch(onFocus()));
 
   return () => {
     stopNetInfo();
-    appState.remove();
+    stopForeground();
   };
 }

@@ -10,7 +10,8 @@ export const REAUTH_CANCELLED = {
   code: 'reauth_cancelled',
   message: "This needs the code from your email, so it wasn't done.",
 };
-export const UNEXPECTED = {
+
+const UNEXPECTED = {
   code: 'unexpected',
   message: 'Something went wrong. Please try again.',
 };

@@ -1,8 +1,8 @@
 // What the socket's frames mean for the data on screen.
-import { AppState } from 'react-native';
 import { SOCKET_URL } from '../config/server';
 import { selectOnline } from '../store/connection';
 import { selectToken, selectUser } from '../store/session';
+import { onForeground } from '../utils/onForeground';
 import { api } from './api';
 import { noticesApi } from './notices';
 import { pushService } from './pushService';
@@ -47,10 +47,10 @@ function whenBack(store, wake) {
     wasOnline = online;
     if (cameOnline) wake();
   });
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && wake());
+  const stopForeground = onForeground(wake);
   return () => {
     unsubscribe();
-    appState.remove();
+    stopForeground();
   };
 }
 

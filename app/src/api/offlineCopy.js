@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE } from '../../../rules/limits.js';
 import { listCopied } from '../store/offlineCopy';
-import { api } from './api';
+import { api, onSuccess } from './api';
 
 const LISTS = {
   pets: { url: '/pets/v1', tag: 'Pet' },
@@ -17,11 +17,9 @@ export const { useCopyListQuery } = api.injectEndpoints({
         params: { scope: LISTS[name].scope, limit: MAX_PAGE_SIZE },
       }),
       providesTags: (_page, _failure, { name }) => [LISTS[name].tag],
-      onQueryStarted: (list, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          ({ data }) => dispatch(listCopied({ ...list, items: data.items })),
-          () => {}, // the older copy stands
-        ),
+      onQueryStarted: onSuccess(({ items }, { dispatch }, list) =>
+        dispatch(listCopied({ ...list, items })),
+      ),
     }),
   }),
 });

@@ -1,6 +1,5 @@
-import { getRandomBytes } from 'expo-crypto';
-import { v4 as uuid } from 'uuid';
-import { readPushPermission } from '../utils/pushPermission';
+import { newId } from '../utils/newId';
+import { askPushPermission, readPushPermission } from '../utils/pushPermission';
 
 const listeners = new Set();
 
@@ -10,7 +9,11 @@ const isAllowed = async () => (await readPushPermission()).status !== 'denied';
 export const pushService = {
   /** A token to store on the user, or null when this device refuses notifications. */
   async register() {
-    return (await isAllowed()) ? `local:${uuid({ random: getRandomBytes(16) })}` : null;
+    // From Android 13 on, an app counts as refused until it has asked.
+    const { status, canAskAgain } = await readPushPermission();
+    if (status === 'denied' && canAskAgain) await askPushPermission();
+
+    return (await isAllowed()) ? `local:${newId()}` : null;
   },
 
   /** Calls `listener` with each pushed notice. Returns the function that ends that. */

@@ -1,16 +1,12 @@
 import { selectSession, userChanged } from '../store/session';
-import { api } from './api';
+import { api, onSuccess } from './api';
 
 /** An `onQueryStarted` for endpoints that answer with the signed-in user. */
-export const adoptUser = (_, { dispatch, getState, queryFulfilled }) =>
-  queryFulfilled.then(
-    ({ data }) => {
-      // An answer can outlive the sign-in that asked for it.
-      const { token, user } = selectSession(getState());
-      if (token && (!user || user.id === data.id)) dispatch(userChanged(data));
-    },
-    () => {}, // the caller shows the failure
-  );
+export const adoptUser = onSuccess((answer, { dispatch, getState }) => {
+  // An answer can outlive the sign-in that asked for it.
+  const { token, user } = selectSession(getState());
+  if (token && (!user || user.id === answer.id)) dispatch(userChanged(answer));
+});
 
 export const { useGetMeQuery, useUpdateMeMutation, useChooseRoleMutation } = api.injectEndpoints({
   endpoints: (build) => ({

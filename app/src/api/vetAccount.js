@@ -1,14 +1,11 @@
-import { api } from './api';
+import { answerBecomes, api } from './api';
 import './ownVetProfile';
 
 const ZONES_SHOWN = 5;
 
 const profileWrite = (method) => ({
   query: (data) => ({ url: '/vets/v1/me', method, data }),
-  async onQueryStarted(_values, { dispatch, queryFulfilled }) {
-    const saved = await queryFulfilled.catch(() => null);
-    if (saved) dispatch(api.util.updateQueryData('getOwnVetProfile', undefined, () => saved.data));
-  },
+  onQueryStarted: answerBecomes('getOwnVetProfile'),
   invalidatesTags: ['OwnVetProfile', 'Availability', 'Appointment'],
 });
 

@@ -20,6 +20,10 @@ import { Text } from './Text';
 const isNativeModal = Platform.OS !== 'ios';
 const Layer = isNativeModal ? Fragment : Portal;
 
+/**
+ * On iOS, children get their props one render late. An input whose `value` is held outside the
+ * dialog would undo each keystroke, so hold it in a child, or give the input none.
+ */
 export function Dialog({
   visible = true,
   title,

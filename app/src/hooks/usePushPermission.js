@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../utils/onForeground';
 import { askPushPermission, readPushPermission } from '../utils/pushPermission';
 
 /** The device's notification permission, read again on returning from the system's settings. */
@@ -9,8 +9,7 @@ export function usePushPermission() {
   useEffect(() => {
     const read = () => readPushPermission().then(setPermission);
     read();
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && read());
-    return () => appState.remove();
+    return onForeground(read);
   }, []);
 
   return {

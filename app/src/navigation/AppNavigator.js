@@ -4,12 +4,12 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
-import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOnline } from '../hooks/useOnline';
 import { layout } from '../styles/layout';
 import { colors } from '../styles/theme';
 import { BottomBar } from './BottomBar';
 import { linkingFor } from './linking';
+import { LiveUpdates } from './LiveUpdates';
 import { routesFor, TABS } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { WithSidebar } from './Sidebar';
@@ -43,10 +43,6 @@ const reachingTabs = (tabs) => (router) => ({
     );
   },
 });
-
-function LiveUpdates() {
-  return useLiveUpdates() ?? null;
-}
 
 function TabNavigator({ tabs }) {
   const isWide = useIsWide();

@@ -1,6 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { TABS } from './routes';
 
+const SCHEME = 'pethealthcare://';
+
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 // A link that needs a sign-in is kept, and followed once someone who may open it has signed in.
@@ -11,9 +13,10 @@ let awaitedPath = null;
 export function linkingFor({ tabs, stack, first }) {
   const hasTabs = tabs.length > 0;
   return {
-    prefixes: ['pethealthcare://'],
+    prefixes: [SCHEME],
     // A phone reports its launch link for as long as the app runs, also to the next person.
-    ...(launched && !awaitedPath && { getInitialURL: () => null }),
+    // One that came while it ran is never reported again.
+    ...(launched && { getInitialURL: () => awaitedPath && SCHEME + awaitedPath }),
     config: {
       initialRouteName: first,
       screens: { ...(hasTabs && { [TABS]: { screens: pathsOf(tabs) } }), ...pathsOf(stack) },

@@ -16,6 +16,9 @@ export const USES_24_HOUR_CLOCK =
 /** 0 is Sunday. */
 export const FIRST_WEEKDAY = (firstWeekday ?? 2) - 1;
 
+/** The weekdays in the order in which this device lists them. */
+export const WEEK = Array.from({ length: 7 }, (_, column) => (FIRST_WEEKDAY + column) % 7);
+
 const formatters = new Map();
 
 /** Formats a date (or a UTC timestamp) in the device's locale, with any Intl options. */

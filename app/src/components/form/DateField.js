@@ -4,7 +4,7 @@ import { FieldFrame } from './FieldFrame';
 import { useField } from './useField';
 
 /** `value`, `min` and `max` are YYYY-MM-DD. */
-export function DateInput({ value, ...props }) {
+function DateInput({ value, ...props }) {
   return (
     <DateTimeInput mode="date" value={value} text={value && formatFullDate(value)} {...props} />
   );

@@ -1,4 +1,4 @@
-import { useId, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/theme';
@@ -7,6 +7,15 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { inputStyles } from './FieldFrame';
+
+// Holds the draft inside the dialog, where the wheel sees it at once and so does not turn back.
+function Wheel({ initial, renderWheel, onTurn }) {
+  const [draft, setDraft] = useState(initial);
+  return renderWheel(draft, (turnedTo) => {
+    setDraft(turnedTo);
+    onTurn(turnedTo);
+  });
+}
 
 /**
  * An input that shows a picked value. Pressing it calls `onOpen` (Android has dialogs of its own)
@@ -23,17 +32,19 @@ export function PickerButton({
   onOpen,
   onPick,
 }) {
-  const [wheel, setWheel] = useState(null);
+  const [showsWheel, setShowsWheel] = useState(false);
+  const draft = useRef(null);
   const valueId = useId();
 
   function open() {
     Keyboard.dismiss();
+    draft.current = initial;
     if (onOpen) onOpen();
-    else setWheel({ draft: initial });
+    else setShowsWheel(true);
   }
   function done() {
-    setWheel(null);
-    onPick(wheel.draft);
+    setShowsWheel(false);
+    onPick(draft.current);
   }
 
   // A browser's button has no value, only a description.
@@ -55,9 +66,18 @@ export function PickerButton({
         </Text>
         <Icon name={icon} size={20} />
       </Touchable>
-      {wheel && (
-        <Dialog title={label} confirmTitle="Done" onConfirm={done} onCancel={() => setWheel(null)}>
-          {renderWheel(wheel.draft, (draft) => setWheel({ draft }))}
+      {showsWheel && (
+        <Dialog
+          title={label}
+          confirmTitle="Done"
+          onConfirm={done}
+          onCancel={() => setShowsWheel(false)}
+        >
+          <Wheel
+            initial={initial}
+            renderWheel={renderWheel}
+            onTurn={(turnedTo) => (draft.current = turnedTo)}
+          />
         </Dialog>
       )}
     </>

@@ -3,13 +3,11 @@ import Week from 'react-native-calendars/src/expandableCalendar/week';
 import { useIsWide } from '../../hooks/useIsWide';
 import { layout } from '../../styles/layout';
 import { calendarTheme, colors, space } from '../../styles/theme';
-import { addDays, FIRST_WEEKDAY, formatWeekday } from '../../utils/time';
+import { addDays, FIRST_WEEKDAY, formatWeekday, WEEK } from '../../utils/time';
 import { Text } from '../Text';
 import { DayCell } from './DayCell';
 
-const WEEKDAYS = Array.from({ length: 7 }, (_, column) => (FIRST_WEEKDAY + column) % 7);
-
-const weekOf = (date) => addDays(date, -WEEKDAYS.indexOf(new Date(date).getUTCDay()));
+const weekOf = (date) => addDays(date, -WEEK.indexOf(new Date(date).getUTCDay()));
 
 /** The booking window as rows of weeks, since a month's page would hide half of it at its end. */
 export function DayPicker({ days, value, onChange }) {
@@ -21,7 +19,7 @@ export function DayPicker({ days, value, onChange }) {
   return (
     <View role="radiogroup" aria-label="Day" style={!isWide && styles.calendar}>
       <View aria-hidden style={styles.weekdays}>
-        {WEEKDAYS.map((weekday) => (
+        {WEEK.map((weekday) => (
           <Text key={weekday} variant="detail" color={colors.heading} center style={layout.fill}>
             {formatWeekday(weekday, 'narrow')}
           </Text>

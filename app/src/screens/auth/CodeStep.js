@@ -11,6 +11,7 @@ import { CodeField } from '../../components/form/CodeField';
 import { ResendCode } from '../../components/form/ResendCode';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { WelcomeCard } from '../../components/WelcomeCard';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useServerForm } from '../../hooks/useServerForm';
 
 /** With a `ticket`, the code also ties a social identity to the account. */
@@ -23,6 +24,7 @@ export function CodeStep({ email, ticket, onBack, below }) {
     defaultValues: { code: '' },
     onSubmit: ({ code }) => verifyCode({ email, code, ticket }).unwrap(),
   });
+  useAndroidBack(onBack);
 
   return (
     <WelcomeCard title="Check your email" message={`We sent a code to ${email}.`} below={below}>

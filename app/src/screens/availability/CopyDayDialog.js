@@ -2,8 +2,8 @@ import { list, record, whole } from '../../../../rules/fields.js';
 import { Dialog } from '../../components/Dialog';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { useServerForm } from '../../hooks/useServerForm';
-import { formatWeekday } from '../../utils/time';
-import { formatRanges, WEEK, WORKING_WEEK } from './week';
+import { formatWeekday, WEEK } from '../../utils/time';
+import { formatRanges, WORKING_WEEK } from './week';
 
 const schema = record({
   weekdays: list('Days', whole('Day', 0, 6)).min(1, 'Choose at least one day.'),

@@ -4,19 +4,11 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { colors } from '../../styles/theme';
-import { formatZone } from '../../utils/time';
+import { formatZone, WEEK } from '../../utils/time';
 import { CopyDayDialog } from './CopyDayDialog';
 import { DayHours } from './DayHours';
 import { Rows } from './Rows';
-import {
-  faultOn,
-  formatRanges,
-  rangesOn,
-  USUAL_DAYS,
-  WEEK,
-  withRanges,
-  WORKING_WEEK,
-} from './week';
+import { faultOn, formatRanges, rangesOn, USUAL_DAYS, withRanges, WORKING_WEEK } from './week';
 
 function UsualWeeks({ onPick }) {
   return (

@@ -1,11 +1,10 @@
 // Changes to the weekly hours, which are a flat list of `{ weekday, startMinute, endMinute }`.
 import { faultOfWeekday } from '../../../../rules/availability.js';
 import { MINUTES_A_DAY, WEEKDAYS } from '../../../../rules/time.js';
-import { FIRST_WEEKDAY, formatMinute } from '../../utils/time';
+import { formatMinute, WEEK } from '../../utils/time';
 
 const HOUR = 60;
 
-export const WEEK = WEEKDAYS.map((_name, index) => (FIRST_WEEKDAY + index) % WEEKDAYS.length);
 export const WORKING_WEEK = [1, 2, 3, 4, 5];
 
 const hours = (from, to) => ({ startMinute: from * HOUR, endMinute: to * HOUR });

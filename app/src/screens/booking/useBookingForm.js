@@ -1,10 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { getRandomBytes } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import { bookingSchema } from '../../../../rules/appointments.js';
 import { useRequestVisitMutation } from '../../api/booking';
 import { useServerForm } from '../../hooks/useServerForm';
+import { newId } from '../../utils/newId';
 
 // The vet, the time and the visit to move are in the screen's address.
 const detailsSchema = bookingSchema.pick(['petId', 'visitType', 'reason']);
@@ -26,7 +25,7 @@ export function useBookingForm({ answer, pets, moving }) {
   /** Sending the same booking again carries the same key, so it can never book twice. */
   function keyFor(booking) {
     const body = JSON.stringify(booking);
-    if (!keys.current.has(body)) keys.current.set(body, uuid({ random: getRandomBytes(16) }));
+    if (!keys.current.has(body)) keys.current.set(body, newId());
     return keys.current.get(body);
   }
 

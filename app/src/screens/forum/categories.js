@@ -1,6 +1,6 @@
 import { FORUM_CATEGORIES } from '../../../../rules/forum.js';
 
-export const categoryLabel = (category) => category[0].toUpperCase() + category.slice(1);
+const categoryLabel = (category) => category[0].toUpperCase() + category.slice(1);
 
 export const CATEGORY_OPTIONS = FORUM_CATEGORIES.map((value) => ({
   value,

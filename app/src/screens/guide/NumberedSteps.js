@@ -1,22 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Photo } from '../../components/Photo';
+import { StepCircle } from '../../components/StepCircle';
 import { Text } from '../../components/Text';
 import { layout } from '../../styles/layout';
 import { colors, radius, space } from '../../styles/theme';
-
-const CIRCLE = 32;
 
 export function NumberedSteps({ steps }) {
   return (
     <Card role="list" style={styles.list}>
       {steps.map(({ order, text, imageId }) => (
         <View key={order} role="listitem" style={styles.step}>
-          <View style={styles.circle}>
-            <Text variant="label" color={colors.onPrimary} maxFontSizeMultiplier={1.3}>
-              {order}
-            </Text>
-          </View>
+          <StepCircle number={order} />
           <View style={styles.body}>
             <Text>{text}</Text>
             {imageId ? (
@@ -37,14 +32,6 @@ export function NumberedSteps({ steps }) {
 const styles = StyleSheet.create({
   list: { gap: space.md },
   step: { flexDirection: 'row', gap: space.gap },
-  circle: {
-    width: CIRCLE,
-    height: CIRCLE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: CIRCLE / 2,
-    backgroundColor: colors.primary,
-  },
   body: { ...layout.tightStack, flex: 1, paddingTop: space.xs },
   picture: { aspectRatio: 4 / 3, borderRadius: radius.control, backgroundColor: colors.page },
 });

@@ -13,7 +13,6 @@ export function CityDialog({ city, onChoose, onCancel }) {
         label="City name"
         placeholder={city || 'Town or city'}
         icon="map-marker-outline"
-        value={typed}
         onChangeText={setTyped}
         onSubmitEditing={search}
         autoFocus

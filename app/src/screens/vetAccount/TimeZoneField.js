@@ -51,7 +51,6 @@ function TimeZoneSearch({ onPick, onCancel }) {
         label="Search time zones"
         placeholder="Large city or country"
         autoCorrect={false}
-        value={typed}
         onChangeText={setTyped}
       />
       <View style={styles.matches}>

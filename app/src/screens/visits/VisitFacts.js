@@ -18,6 +18,7 @@ import {
   formatTime,
   formatZone,
 } from '../../utils/time';
+import { addressOf } from '../../utils/vets';
 import { VISIT_TYPE_LOOK } from '../../utils/visits';
 
 function Party({ avatar, name, detail }) {
@@ -65,7 +66,7 @@ export function WhenCard({ visit, children }) {
 }
 
 export function ClinicCard({ visit: { vet, status } }) {
-  const address = [vet.address, vet.city].filter(Boolean).join(', ');
+  const address = vet.address && vet.city ? addressOf(vet) : vet.city;
   return (
     <Card>
       <Party avatar={{ photoId: vet.photoId }} name={vet.fullName} detail={vet.clinicName} />

@@ -5,20 +5,22 @@ import { pushService } from '../api/pushService';
 import { useUpdateMeMutation } from '../api/users';
 import { startVisitClock } from '../api/visitClock';
 import { PushBanner } from '../components/PushBanner';
-import { useCurrentUser } from './useCurrentUser';
+import { selectUser } from '../store/session';
 
-/** Runs for as long as someone with a role is signed in, inside the navigation container. */
-export function useLiveUpdates() {
+/** Mounted inside the navigation container for as long as someone with a role is signed in. */
+export function LiveUpdates() {
   const store = useStore();
-  const isRegistered = Boolean(useCurrentUser()?.pushToken);
   const [updateMe] = useUpdateMeMutation();
 
   useEffect(() => startLiveUpdates(store), [store]);
   useEffect(() => startVisitClock(store), [store]);
+  // Also for a user who has a token already, since the permission is this device's.
   useEffect(() => {
-    if (isRegistered) return;
-    pushService.register().then((pushToken) => pushToken && updateMe({ pushToken }));
-  }, [isRegistered, updateMe]);
+    pushService.register().then((pushToken) => {
+      const user = selectUser(store.getState());
+      if (pushToken && user && !user.pushToken) updateMe({ pushToken });
+    });
+  }, [store, updateMe]);
 
   return <PushBanner />;
 }

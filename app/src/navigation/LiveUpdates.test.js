@@ -5,12 +5,12 @@ import { api } from '../api/api';
 import { useGetVisitQuery } from '../api/appointments';
 import { useCountUnreadNoticesQuery } from '../api/notices';
 import { useGetMeQuery } from '../api/users';
+import { useWatchVets } from '../hooks/useWatchVets';
 import { selectToken } from '../store/session';
 import { fakeSockets } from '../testing/fakeSockets';
 import { OWNER, page, refuse, renderScreen, VET } from '../testing/render';
 import { noticeOf, startAtNoon, visitFor, wait } from '../testing/visits';
-import { useLiveUpdates } from './useLiveUpdates';
-import { useWatchVets } from './useWatchVets';
+import { LiveUpdates } from './LiveUpdates';
 
 startAtNoon();
 
@@ -39,13 +39,12 @@ async function connect({ user = OWNER, notices = [] } = {}) {
     useCountUnreadNoticesQuery();
     useGetVisitQuery('biscuit');
     useWatchVets(['vet-1'], onChange);
-    const banner = useLiveUpdates();
     return (
       <>
         {TAGS.map((type) => (
           <Reader key={type} type={type} />
         ))}
-        {banner}
+        <LiveUpdates />
       </>
     );
   }
