@@ -105,3 +105,14 @@ test('the OpenAPI description has every route, with the rules that validate it',
   assert.deepEqual(paths['/api/health/v1'].get.security, []);
   assert.deepEqual(paths['/api/pets/v1'].get.security, [{ token: [] }]);
 });
+
+test('an action without input takes an empty body, whatever type the client gives it', async () => {
+  const owner = await newOwner(server.url);
+  // The first is what axios and curl send, and the second is what fetch sends.
+  for (const type of ['application/x-www-form-urlencoded', 'text/plain', 'application/json']) {
+    for (const route of ['/auth/v1/reauth/code', '/notifications/v1/read']) {
+      const { status } = await owner.attempt('POST', route, undefined, { 'content-type': type });
+      assert.equal(status, 204, `${route} as ${type}`);
+    }
+  }
+});

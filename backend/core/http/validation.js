@@ -35,7 +35,13 @@ export function validateWithYup(app, clock) {
     }
   });
 
-  // An action that needs no input may come with a JSON content type and no body.
+  // Clients give even an empty body a type: axios calls it a form, and fetch calls it text.
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    if (headers['content-length'] === '0') delete headers['content-type'];
+    done();
+  });
+
+  // A body of unstated length may turn out empty too.
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, {}) : parseJson(request, body, done),
