@@ -18,6 +18,12 @@ const CLAIM_DUE = `
     FROM claimed JOIN users u ON u.id = claimed.user_id`)}
   ORDER BY n.seq`;
 
+// These speak of how things stand, so they mislead once the visit has moved on.
+const STATUS_SPOKEN_OF = { reminder: 'confirmed', unconfirmed: 'requested' };
+
+const isStillTrue = ({ kind, status, startAt }, now) =>
+  !STATUS_SPOKEN_OF[kind] || (status === STATUS_SPOKEN_OF[kind] && startAt > now);
+
 const formatsByZone = new Map();
 
 function describeTime(instant, timeZone) {
@@ -44,7 +50,8 @@ export function emailUnreadNotices(context) {
   return inBatches(context, () =>
     context.transaction(async (tx) => {
       const due = await tx.query(CLAIM_DUE, [tx.now]);
-      await queueMail(tx, due.filter((row) => row.wanted).map(mailFor));
+      const toSend = due.filter((row) => row.wanted && isStillTrue(row, tx.now));
+      await queueMail(tx, toSend.map(mailFor));
       return due.length === BATCH_SIZE;
     }),
   );

@@ -99,6 +99,32 @@ describe('mail', () => {
     assert.deepEqual([emailsTo(owner).length, emailsTo(vet).length], [1, 0]);
   });
 
+  test('never reminds of a visit that has since been cancelled or begun', async () => {
+    const { owner, vet, at } = await newQuietScene();
+    await owner.patch('/users/v1/me', { reminderLeadHours: 1 });
+    const visits = [];
+    for (const hour of [3, 5, 7])
+      visits.push(await bookConfirmed(owner, vet, { startAt: at(hour) }));
+    await owner.post('/notifications/v1/read');
+    await server.setClock(at(2));
+    await act(vet, 'cancel', visits[0]);
+    await server.advance(2 * MINUTE);
+    for (const hour of [4, 5]) await server.setClock(at(hour));
+    assert.deepEqual(subjectsTo(owner), ['Visit cancelled']);
+    await server.setClock(at(6));
+    await server.advance(2 * MINUTE);
+    assert.deepEqual(subjectsTo(owner), ['Visit cancelled', 'Your visit is coming up']);
+  });
+
+  test('never calls a visit unconfirmed once the vet has answered', async () => {
+    const { owner, vet, at } = await newQuietScene();
+    const visit = await book(owner, vet, { startAt: at(3) });
+    await server.setClock(at(1));
+    await act(vet, 'decline', visit, { reason: 'In surgery' });
+    await server.advance(2 * MINUTE);
+    assert.deepEqual(subjectsTo(owner), ['Request declined']);
+  });
+
   test('is silenced by the toggle, and the list is not', async () => {
     const { owner, vet, at } = await newQuietScene();
     await owner.patch('/users/v1/me', { notificationsOn: false });
