@@ -1,6 +1,7 @@
 import { DELETION_GRACE_DAYS } from '../../rules/limits.js';
 import { DAY } from '../../rules/time.js';
 import { anonymiseVisits } from '../appointments/leaving.js';
+import { signOutEverywhere } from '../auth/sessions.js';
 import { after } from '../core/clock.js';
 import { inBatches } from '../core/jobs.js';
 import { eraseAccount } from '../users/accounts.js';
@@ -15,6 +16,8 @@ export function purgeAccounts(context) {
       );
       if (!due) return false;
       await anonymiseVisits(tx, due.id);
+      // They may have signed in since they asked, and their sockets must hear of this.
+      await signOutEverywhere(tx, due.id);
       await eraseAccount(tx, due.id);
       return true;
     }),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY } from '../../rules/time.js';
 import { refused } from '../testing/client.js';
 import { book, newAdmin, newOwner, signIn } from '../testing/people.js';
@@ -121,6 +122,18 @@ test('a socket outlives re-authentication, and closes when its own sign-in ends'
   const idle = await connect(await newOwner(server.url));
   await server.advance(30 * DAY);
   assert.equal(await idle.closed, SIGN_IN_ENDED);
+});
+
+test('a socket closes when its account is purged', async () => {
+  const owner = await newOwner(server.url);
+  await owner.post('/users/v1/me/deletion');
+  await server.advance(29 * DAY);
+  const socket = await connect(await signIn(server.url, owner.user.email));
+  await server.advance(DAY);
+  assert.equal(
+    await Promise.race([socket.closed, sleep(5000, 'open', { ref: false })]),
+    SIGN_IN_ENDED,
+  );
 });
 
 test('a socket that never signs in is closed', async () => {
