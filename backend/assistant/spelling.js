@@ -12,9 +12,12 @@ const ENGLISH = new Set(
 const SHORTEST_REPAIRED = 4;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 
+// Spelt out in ASCII, these make words that nobody typed: one character can become a sentence.
+const NOT_ENGLISH = /[^\p{Script=Latin}\p{N}\p{P}\p{M}\p{ASCII}´ʼ\u00ad]/gu;
+
 /** Lower-case words without accents or apostrophes, with "," and "." as words of their own. */
 export const wordsOf = (text) =>
-  anyAscii(text.replace(/\p{Extended_Pictographic}/gu, ' '))
+  anyAscii(text.replace(NOT_ENGLISH, ' '))
     .toLowerCase()
     .replace(/['`]/g, '')
     .replace(/\.{2,}|[;:()]/g, ',')
@@ -31,6 +34,15 @@ const soundOf = (word) =>
     .replace(/(?!^)[aeiouy]+/g, 'a')
     .replace(/(.)\1+/g, '$1');
 
+/** One bit for each letter that the word has. */
+const lettersOf = (word) =>
+  [...word].reduce((bits, letter) => bits | (1 << letter.charCodeAt()), 0);
+
+const countBits = (bits) => (bits === 0 ? 0 : 1 + countBits(bits & (bits - 1)));
+
+/** Each letter that only one word has costs an edit. Far cheaper to know than the real distance. */
+const fewestEdits = (a, b) => Math.max(countBits(a & ~b), countBits(b & ~a));
+
 /**
  * Returns a function that repairs a misspelling of a word in `vocabulary` ("chok*" stands for
  * every English word that starts so). A real word is never changed: "cooking" is not "choking".
@@ -43,16 +55,23 @@ export function createSpellingRepair(vocabulary) {
     ...entries.map((word) => word.replace('*', '')),
     ...[...ENGLISH].filter((word) => hasStem.test(word)),
   ]);
-  const targets = [...known].map((word) => ({ word, sound: soundOf(word) }));
+  const targets = [...known].map((word) => ({
+    word,
+    sound: soundOf(word),
+    letters: lettersOf(word),
+  }));
 
   return (typed) => {
     if (typed.length < SHORTEST_REPAIRED || known.has(typed) || ENGLISH.has(typed)) return typed;
     const sound = soundOf(typed);
+    const letters = lettersOf(typed);
     const allowed = typed.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
     let best = { word: typed, cost: Infinity };
     for (const target of targets) {
       if (target.sound[0] !== sound[0] || Math.abs(target.word.length - typed.length) > 2) continue;
-      const cost = editDistance(typed, target.word).steps - (target.sound === sound ? 1 : 0);
+      const forgiven = target.sound === sound ? 1 : 0;
+      if (fewestEdits(letters, target.letters) - forgiven > allowed) continue;
+      const cost = editDistance(typed, target.word).steps - forgiven;
       if (cost <= allowed && cost < best.cost) best = { word: target.word, cost };
     }
     return best.word;
