@@ -3,6 +3,7 @@ import { EXPIRED, refusalOf, statusAfter } from '../../rules/transitions.js';
 import { announceSlots } from '../availability/announce.js';
 import { loadDiary } from '../availability/diary.js';
 import { Refusal } from '../core/errors.js';
+import { isUpcoming } from '../core/visitConditions.js';
 import { notify } from '../notifications/notify.js';
 import { findVisit } from './visits.js';
 
@@ -14,7 +15,7 @@ export function requireAllowed(action, visit, party, now) {
 }
 
 /** Makes both parties' open screens read the visit again. */
-export function refreshVisit(tx, visit, targetId = visit.id) {
+function refreshVisit(tx, visit, targetId = visit.id) {
   for (const userId of Object.values(partiesOf(visit))) {
     if (userId) tx.broadcast({ type: 'appointment_changed', targetId, userId });
   }
@@ -24,7 +25,7 @@ export function refreshVisit(tx, visit, targetId = visit.id) {
 export async function refreshVisitsOfVet(tx, vetId) {
   const upcoming = await tx.query(
     `UPDATE appointments a SET revision = revision + 1 FROM vets v
-     WHERE v.id = $1 AND vet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2
+     WHERE v.id = $1 AND vet_id = $1 AND ${isUpcoming('$2')}
      RETURNING a.id, owner_id, user_id AS vet_user_id`,
     [vetId, tx.now],
   );

@@ -1,5 +1,6 @@
 // The vet's own view of their availability.
 import { found } from '../core/errors.js';
+import { isUpcoming } from '../core/visitConditions.js';
 import { localDay, utcOffsetMinutes } from '../core/zones.js';
 import { lockVet } from '../vets/profiles.js';
 import { announceSlots } from './announce.js';
@@ -27,7 +28,7 @@ async function visitsOutsideHours(db, diary, now) {
   const upcoming = await db.query(
     `SELECT a.id, start_at, end_at, status, pets.name AS pet_name
      FROM appointments a LEFT JOIN pets ON pets.id = pet_id
-     WHERE vet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2 ORDER BY end_at`,
+     WHERE vet_id = $1 AND ${isUpcoming('$2')} ORDER BY end_at`,
     [diary.vetId, now],
   );
   return upcoming

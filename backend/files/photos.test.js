@@ -121,3 +121,12 @@ test('a photo that nothing uses is cleared after a day', async () => {
   await view(await newAdmin(server.url), vet.profile.licenseDocId);
   await refused(view(owner, unused), 404, 'not_found');
 });
+
+test("a vet who becomes an administrator no longer sees a patient's record or photo", async () => {
+  const { owner, photoId } = await ownerWithPetPhoto();
+  const vet = await newVet(server.url);
+  await book(owner, vet);
+  server.context.config.adminEmails.push(vet.user.email);
+  await refused(vet.get(`/pets/v1/${owner.pet.id}`), 404, 'not_found');
+  await refused(view(vet, photoId), 404, 'not_found');
+});

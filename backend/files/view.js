@@ -1,7 +1,9 @@
 import { requireFreshSignIn, requireRole } from '../auth/guard.js';
 import { found } from '../core/errors.js';
+import { vetMaySeePet } from '../core/visitConditions.js';
+import { practisingVetId } from '../users/accounts.js';
 import { recordAdminAction } from '../users/adminActions.js';
-import { articleShowsImage, vetMaySeePet } from './uses.js';
+import { articleShowsImage } from './uses.js';
 
 const isPublished = (db, id) =>
   db.one(
@@ -15,7 +17,7 @@ const MAY_SEE = {
     db.one(
       `SELECT FROM pets JOIN users ON users.id = owner_id AND deletion_requested_at IS NULL
        WHERE photo_id = $1 AND ${vetMaySeePet('$2', 'pets.id')} LIMIT 1`,
-      [file.id, user.vetId],
+      [file.id, practisingVetId(user)],
     ),
 
   profile: ({ db }, user, file) =>

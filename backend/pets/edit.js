@@ -1,6 +1,7 @@
 import { MAX_PETS } from '../../rules/limits.js';
 import { found, Refusal } from '../core/errors.js';
 import { idOrNull, newId } from '../core/ids.js';
+import { isUpcoming } from '../core/visitConditions.js';
 import { requireOwnPhoto } from '../files/store.js';
 import { lockActiveAccount } from '../users/accounts.js';
 import { presentPet } from './records.js';
@@ -41,7 +42,7 @@ export async function deletePet(tx, owner, id) {
   found(await lockOwnPet(tx, owner.id, id), 'pet');
   const upcoming = await tx.one(
     `SELECT FROM appointments
-     WHERE pet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2 LIMIT 1`,
+     WHERE pet_id = $1 AND ${isUpcoming('$2')} LIMIT 1`,
     [id, tx.now],
   );
   if (upcoming) {

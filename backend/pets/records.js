@@ -1,6 +1,7 @@
 import { found } from '../core/errors.js';
 import { pageOf, readCursor } from '../core/paging.js';
-import { vetMaySeePet } from '../files/uses.js';
+import { vetMaySeePet } from '../core/visitConditions.js';
+import { practisingVetId } from '../users/accounts.js';
 
 export const presentPet = ({ seq, deleted, ...pet }) => pet;
 
@@ -18,7 +19,7 @@ export async function readPet(db, user, id) {
   const pet = await db.one(
     `SELECT pets.* FROM pets JOIN users ON users.id = owner_id AND deletion_requested_at IS NULL
      WHERE pets.id = $1 AND NOT deleted AND (owner_id = $2 OR ${vetMaySeePet('$3', '$1')})`,
-    [id, user.id, user.vetId],
+    [id, user.id, practisingVetId(user)],
   );
   return presentPet(found(pet, 'pet'));
 }

@@ -5,6 +5,9 @@ export const isAdminAddress = ({ adminEmails }, email) => adminEmails.includes(e
 
 export const roleOf = (config, row) => (isAdminAddress(config, row.email) ? 'admin' : row.role);
 
+/** A vet who is made an administrator keeps their profile, but not their patients. */
+export const practisingVetId = (user) => (user.role === 'vet' ? user.vetId : null);
+
 /** A row of users as its owner sees it. `lastAuthAt` belongs to the device that asks. */
 export const presentUser = (config, row, lastAuthAt) => ({
   id: row.id,
