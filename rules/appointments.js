@@ -3,7 +3,7 @@ import { MAX_REASON_LENGTH } from './limits.js';
 import { EXPIRED } from './transitions.js';
 
 export const VISIT_TYPES = ['clinic', 'video'];
-export const STATUSES = ['requested', 'confirmed', 'declined', 'cancelled', 'completed', 'no_show'];
+const STATUSES = ['requested', 'confirmed', 'declined', 'cancelled', 'completed', 'no_show'];
 
 const reason = () => paragraph('Reason', MAX_REASON_LENGTH);
 

@@ -33,7 +33,7 @@ const notBeingMoved = (visit) =>
 const byVideo = (visit) => visit.visitType !== 'video' && refuse('This visit is at the clinic.');
 
 /** A row without `to` is something a party can do that leaves the status as it is. */
-export const TRANSITIONS = [
+const TRANSITIONS = [
   { action: 'confirm', by: 'vet', from: 'requested', to: 'confirmed', if: [unexpired, vetListed] },
   { action: 'decline', by: 'vet', from: 'requested', to: 'declined', if: [unexpired] },
   { action: 'expire', by: 'clock', from: 'requested', to: 'declined', if: [expired] },

@@ -1,7 +1,7 @@
 import { choice, email, flag, line, phone, record, wholeChoice } from './fields.js';
 import { CODE_LENGTH } from './limits.js';
 
-export const CHOOSABLE_ROLES = ['owner', 'vet'];
+const CHOOSABLE_ROLES = ['owner', 'vet'];
 export const REMINDER_LEAD_HOURS = [1, 2, 24];
 
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;

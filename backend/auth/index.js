@@ -5,12 +5,11 @@ import { routes } from './routes.js';
 import { endExpiredSessions } from './sessions.js';
 import { forgetUnfinishedSignIns } from './social/identities.js';
 
-export default {
-  routes,
-  jobs: [endExpiredSessions, forgetExpiredCodes, forgetOldAttempts, forgetUnfinishedSignIns].map(
-    (run) => ({
-      run,
-      schedule: EVERY_MINUTE,
-    }),
-  ),
-};
+const CLEAN_UPS = [
+  endExpiredSessions,
+  forgetExpiredCodes,
+  forgetOldAttempts,
+  forgetUnfinishedSignIns,
+];
+
+export default { routes, jobs: CLEAN_UPS.map((run) => ({ run, schedule: EVERY_MINUTE })) };

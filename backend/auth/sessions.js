@@ -1,8 +1,7 @@
-import { randomBytes } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { DAY, HOUR } from '../../rules/time.js';
 import { after } from '../core/clock.js';
-import { hashOf, newId } from '../core/ids.js';
+import { hashOf, newId, newSecret } from '../core/ids.js';
 import { presentUser, roleOf } from '../users/accounts.js';
 
 const IDLE_LIFETIME = 30 * DAY;
@@ -11,7 +10,7 @@ const RECORD_USE_EVERY = HOUR;
 
 /** Signs a device in, or with `deviceId` gives a signed-in one a fresh token. */
 export async function openSession(tx, config, account, deviceId) {
-  const token = randomBytes(32).toString('base64url');
+  const token = newSecret();
   await tx.query(
     `INSERT INTO sessions
        (token_hash, user_id, device_id, awaiting_first_use, last_auth_at, last_used_at, expires_at)

@@ -13,8 +13,6 @@ import {
   readTrustedProxies,
 } from './settings.js';
 
-export { readPort };
-
 export const WEB_ROOT = path.join(import.meta.dirname, '../../app/dist');
 
 const trimmed = (env) =>

@@ -15,6 +15,9 @@ LOOPBACK.addAddress('::1', 'ipv6');
 export const isLoopback = (host) =>
   host.toLowerCase() === 'localhost' || LOOPBACK.check(host, isIP(host) === 6 ? 'ipv6' : 'ipv4');
 
+/** A URL's host, without the brackets around an IPv6 address. */
+export const hostOf = (url) => url.hostname.replace(/^\[|\]$/g, '');
+
 export function demand(condition, sentence) {
   if (!condition) throw new StartupError(sentence);
 }
@@ -93,7 +96,7 @@ export function readSmtp(text) {
   const [user, pass] = explaining(sentence, () =>
     [url.username, url.password].map(decodeURIComponent),
   );
-  const host = url.hostname.replace(/^\[|\]$/g, '');
+  const host = hostOf(url);
   const secure = url.protocol === 'smtps:';
   const leavesThisMachine = !isLoopback(host);
   return {

@@ -32,7 +32,7 @@ async function accountToRunAs() {
   return { uid: await idOf('-u'), gid: await idOf('-g') };
 }
 
-export async function freePort() {
+async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address();

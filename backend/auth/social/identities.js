@@ -1,17 +1,14 @@
-import { randomBytes } from 'node:crypto';
 import { email as emailField } from '../../../rules/fields.js';
 import { HOUR, MINUTE } from '../../../rules/time.js';
 import { after } from '../../core/clock.js';
 import { found, Refusal } from '../../core/errors.js';
 import { networkOf } from '../../core/http/requestLimits.js';
-import { hashOf } from '../../core/ids.js';
+import { hashOf, newSecret } from '../../core/ids.js';
 import { countAttempt } from '../attempts.js';
 import { openSession } from '../sessions.js';
 import { sendSignInCode, signIn } from '../signIn.js';
 
 const TIME_TO_FINISH = 30 * MINUTE;
-
-const newSecret = () => randomBytes(32).toString('base64url');
 
 // With the address in it, a ticket joins only the account that the provider named.
 const ticketHash = (ticket, email) => hashOf(`${ticket} ${email}`);

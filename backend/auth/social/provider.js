@@ -2,7 +2,7 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { HOUR } from '../../../rules/time.js';
 import { Refusal } from '../../core/errors.js';
-import { isEncrypted } from './settings.js';
+import { isSafeAddress } from './settings.js';
 
 // Three calls in a row must still answer before the app gives up, at 15 seconds.
 const TIMEOUT = 4500;
@@ -19,7 +19,7 @@ async function discover(issuer) {
   const details = await response.json();
   if (details.issuer !== issuer) throw new Error(`Its issuer is ${details.issuer}, not ${issuer}`);
   const endpoints = [details.authorization_endpoint, details.token_endpoint, details.jwks_uri];
-  if (!endpoints.every(isEncrypted)) throw new Error('It has an endpoint that is not https');
+  if (!endpoints.every(isSafeAddress)) throw new Error('It has an endpoint that is not https');
   const keys = createRemoteJWKSet(new URL(details.jwks_uri), { timeoutDuration: TIMEOUT });
   return { ...details, keys };
 }

@@ -1,14 +1,11 @@
 import { line, list, record } from '../../../rules/fields.js';
 import { StartupError } from '../../core/errors.js';
-
-const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+import { demand, hostOf, isLoopback } from '../../core/settings.js';
 
 /** Plain http is for a provider on this machine only. */
-export function isEncrypted(address) {
+export function isSafeAddress(address) {
   const url = URL.parse(address);
-  return (
-    url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.includes(url.hostname))
-  );
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(hostOf(url)));
 }
 
 const needed = (key, max) => line(key, max).required(`Each provider needs its ${key}.`);
@@ -23,7 +20,7 @@ const providersSchema = list(
       issuer: needed('issuer', 500).test(
         'https',
         'An issuer must be an https:// address.',
-        (issuer) => !issuer || isEncrypted(issuer),
+        (issuer) => !issuer || isSafeAddress(issuer),
       ),
       clientId: needed('clientId', 500),
       clientSecret: line('clientSecret', 2000),
@@ -42,8 +39,9 @@ export function readSocialProviders({ OIDC_PROVIDERS: text }) {
     const reason = error instanceof SyntaxError ? 'It is not valid JSON.' : error.message;
     throw new StartupError(`OIDC_PROVIDERS cannot be used. ${reason}`);
   }
-  if (new Set(providers.map(({ name }) => name)).size < providers.length) {
-    throw new StartupError('OIDC_PROVIDERS cannot be used. Two providers have the same name.');
-  }
+  demand(
+    new Set(providers.map(({ name }) => name)).size === providers.length,
+    'OIDC_PROVIDERS cannot be used. Two providers have the same name.',
+  );
   return providers;
 }
