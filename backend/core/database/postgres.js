@@ -4,7 +4,7 @@ import pg from 'pg';
 import { SECOND } from '../../../rules/time.js';
 import { StartupError } from '../errors.js';
 
-const POOL_SIZE = 16;
+export const POOL_SIZE = 16;
 const TIMEOUT = 10 * SECOND;
 // Frees a connection, and its locks, when the other end has gone silent.
 const STALLED_AFTER = 30 * SECOND;
