@@ -1,8 +1,9 @@
 import { idOrNull } from '../core/ids.js';
 import { FIRST_ID, LAST_ID, LAST_NUMBER, pageOf, readCursor } from '../core/paging.js';
+import { isUpcoming } from '../core/visitConditions.js';
 import { presentVisit, visitOf, withParties } from './visits.js';
 
-const UPCOMING = "status IN ('requested', 'confirmed') AND end_at > $2";
+const UPCOMING = isUpcoming('$2');
 
 const SOONEST_FIRST = { order: 'start_at, id', beyond: '>', start: [0, FIRST_ID] };
 const LATEST_FIRST = {

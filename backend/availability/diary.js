@@ -1,6 +1,7 @@
 // A vet's diary is everything that decides their free slots.
 import { idOrNull } from '../core/ids.js';
 import { isoInstant } from '../core/isoText.js';
+import { isUpcoming } from '../core/visitConditions.js';
 import { bookingWindow, freeSlotsByDay } from './slots.js';
 
 /** The diary, or undefined. `alertOn` says whether `viewerId` is waiting for an earlier time. */
@@ -12,7 +13,7 @@ export const loadDiary = (db, vetId, now, viewerId = null) =>
            'startAt', date_part('epoch', start_at) * 1000,
            'endAt', date_part('epoch', end_at) * 1000)), '[]')
         FROM appointments
-        WHERE vet_id = $1 AND status IN ('requested', 'confirmed') AND end_at > $2) AS held,
+        WHERE vet_id = $1 AND ${isUpcoming('$2')}) AS held,
        EXISTS (SELECT FROM slot_alerts WHERE vet_id = $1 AND owner_id = $3 AND ends_at > $2)
          AS alert_on
      FROM vets v JOIN schedules s ON s.vet_id = v.id WHERE v.id = $1`,

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { queriesOver } from './queries.js';
 import { send } from './send.js';
 
@@ -10,8 +11,13 @@ const NO_TIMEOUT = 2 ** 31 - 1;
  * That runs in its turn without a round trip of its own, and its failure fails the transaction.
  */
 export async function runTransaction(client, work, { unhurried } = {}) {
-  const sendHere = (request) =>
-    send(client, unhurried ? { ...request, query_timeout: NO_TIMEOUT } : request);
+  let isOver = false;
+  function sendHere(request) {
+    // By then the connection is back in the pool, and perhaps inside someone else's transaction.
+    if (isOver) throw new Error('A statement came after its transaction had ended.');
+    return send(client, unhurried ? { ...request, query_timeout: NO_TIMEOUT } : request);
+  }
+
   const queries = queriesOver(sendHere);
   let queuedFailure;
   const keepFailure = (error) => (queuedFailure ??= error);
@@ -26,6 +32,11 @@ export async function runTransaction(client, work, { unhurried } = {}) {
     if (command !== 'COMMIT') throw new Error('A failed transaction was not committed.');
     return result;
   } catch (error) {
+    isOver = true;
+    // A queued statement's failure takes longer to get here than the failures that it causes.
+    await setImmediate();
     throw queuedFailure ?? error;
+  } finally {
+    isOver = true;
   }
 }
