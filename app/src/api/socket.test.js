@@ -1,9 +1,6 @@
 import { fakeSockets } from '../testing/fakeSockets';
 import { keepSocketOpen } from './socket';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function open() {
   const sockets = fakeSockets();
   const session = { token: 'first' };

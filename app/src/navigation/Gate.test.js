@@ -1,12 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { reauthRequested, signedOut } from '../store/session';
+import { perform } from '../testing/gestures';
 import { ADMIN, NO_CONNECTION, OWNER, refuse, renderApp, VET } from '../testing/render';
+import { ownProfile } from '../testing/vetAccount';
 
-const profile = (verification, wasVerified) => ({
-  id: 'vet',
-  fullName: 'Dr Amara Okoye',
-  verification,
-  wasVerified,
-});
+const profile = (verification, wasVerified) => ownProfile({ verification, wasVerified });
 const startsAt = (navigation, name) =>
   waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe(name));
 
@@ -49,3 +47,24 @@ test('going to a tab closes the screens over the tabs, and carries its params', 
   });
   expect(navigation.getRootState().routes).toHaveLength(1);
 });
+
+test.each([
+  ['Settings', OWNER],
+  ['DeleteAccount', OWNER],
+  ['VetSearch', OWNER],
+  ['RoleChoice', { ...OWNER, role: null }],
+  ['RestoreAccount', { ...OWNER, deletionRequestedAt: '2027-01-01T00:00:00Z' }],
+  ['VetOnboarding', VET],
+])(
+  'a sign-in that ends on %s, under the code prompt, leads back to Sign in',
+  async (name, user) => {
+    const { navigation, store } = await renderApp({ user });
+    await perform(() => navigation.navigate(name));
+    await perform(() => store.dispatch(reauthRequested()));
+    await screen.findByText("Confirm it's you");
+
+    await perform(() => store.dispatch(signedOut({ expired: true })));
+    await screen.findByText('Your sign-in has ended. Please sign in again.');
+    expect(screen.queryByText("Confirm it's you")).toBeNull();
+  },
+);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getPermissionsAsync } from 'expo-notifications';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { HOUR, MINUTE } from '../../../rules/time.js';
 import { api } from '../api/api';
 import { useGetVisitQuery } from '../api/appointments';
@@ -7,9 +7,10 @@ import { useCountUnreadNoticesQuery } from '../api/notices';
 import { useGetMeQuery } from '../api/users';
 import { useWatchVets } from '../hooks/useWatchVets';
 import { selectToken } from '../store/session';
+import { startAtNoon, wait } from '../testing/clock';
 import { fakeSockets } from '../testing/fakeSockets';
 import { OWNER, page, refuse, renderScreen, VET } from '../testing/render';
-import { noticeOf, startAtNoon, visitFor, wait } from '../testing/visits';
+import { noticeOf, visitFor } from '../testing/visits';
 import { LiveUpdates } from './LiveUpdates';
 
 startAtNoon();
@@ -150,6 +151,17 @@ describe('a push', () => {
     expect(navigated).toEqual([{ name: 'VisitDetail', params: { visitId: 'biscuit' } }]);
     expect(screen.queryByText('Visit confirmed')).toBeNull();
     expect(server.sent('PATCH /users/v1/me')[0].body.pushToken).toMatch(/^local:/);
+  });
+
+  test.each([
+    ['is asked for where the system has yet to ask, as on a new Android 13 install', true, 1],
+    ['is not asked for again after a final refusal', false, 0],
+  ])('permission %s', async (_, canAskAgain, times) => {
+    requestPermissionsAsync.mockClear();
+    getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain });
+    const { server } = await connect({ user: { ...OWNER, pushToken: 'local:other-phone' } });
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(times);
+    expect(server.sent('PATCH /users/v1/me')).toEqual([]);
   });
 
   test('is silent when notifications are off', async () => {

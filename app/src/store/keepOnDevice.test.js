@@ -18,12 +18,10 @@ const VISITS = [
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({ read: build.query({ query: (request) => request }) }),
 });
-const stores = [];
 const kept = async () => (await AsyncStorage.getItem('persist:offlineCopy')) ?? '';
 
 async function coldStart() {
   const store = createStore();
-  stores.push(store);
   await keepOnDevice(store);
   return store;
 }
@@ -45,7 +43,6 @@ async function readOffline(store, url, params) {
 }
 
 afterEach(async () => {
-  stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState()));
   await Promise.all([AsyncStorage.clear(), writeSignIn(null)]);
 });
 

@@ -1,23 +1,13 @@
 // Fictional records for the screens between Home and a booking, on Thursday 28 January 2027.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { MINUTE } from '../../../rules/time.js';
 import { api } from '../api/api';
 import { slotsTag } from '../api/slots';
 import { watchedVets } from '../api/watchedVets';
 import { addDays, dateOf } from '../utils/time';
+import { TODAY } from './clock';
 import { page } from './fakeServer';
-
-const TODAY = '2027-01-28';
-
-/** Starts the clock at 08:00 that day. It keeps running, so that animations end. */
-export function startOnThursdayMorning() {
-  const realNow = Date.now;
-  beforeEach(() => {
-    const shift = Date.parse(`${TODAY}T08:00:00Z`) - realNow();
-    Date.now = () => realNow() + shift;
-  });
-  afterEach(() => (Date.now = realNow));
-}
+import { perform } from './gestures';
 
 export const slotAt = (time, daysAhead = 0, utcOffsetMinutes = 0) => ({
   startAt: new Date(
@@ -112,21 +102,11 @@ export const ownerRoutes = (routes) => ({
 
 /** What the app does when its socket says that Dr Okoye's times are now `slots`. */
 export const changeSlots = ({ server, store }, slots) =>
-  act(async () => {
+  perform(() => {
     server.routes[SLOTS] = slotsAnswer(slots);
     store.dispatch(api.util.invalidateTags([slotsTag(OKOYE.id)]));
     watchedVets.announce(OKOYE.id);
   });
-
-export async function tap(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
-
-export async function type(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
 
 /** The names of the time buttons, in the order in which they are drawn. */
 export const timesShown = () =>
@@ -137,6 +117,6 @@ export const timesShown = () =>
 /** A route's answer that waits until the test calls `release`. */
 export function held(answer) {
   let release;
-  const promise = new Promise((resolve) => (release = () => act(async () => resolve(answer))));
+  const promise = new Promise((resolve) => (release = () => perform(() => resolve(answer))));
   return { answer: () => promise, release };
 }

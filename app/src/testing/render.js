@@ -1,13 +1,14 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, cleanup, render } from '@testing-library/react-native';
-import { api } from '../api/api';
+import { render } from '@testing-library/react-native';
 import { Providers } from '../components/Providers';
 import { ReauthPrompt } from '../screens/auth/ReauthPrompt';
 import { connectionChanged } from '../store/connection';
 import { createStore } from '../store/createStore';
 import { sessionRestored } from '../store/session';
+import { wait } from './clock';
 import { fakeServer, page } from './fakeServer';
+import { perform } from './gestures';
 
 export { NO_CONNECTION, page, refuse } from './fakeServer';
 
@@ -27,17 +28,6 @@ export const OWNER = person('owner', 'Sam Rivera');
 export const VET = person('vet', 'Amara Okoye');
 export const ADMIN = person('admin', 'Robin Hale');
 
-const stores = [];
-afterEach(() => {
-  cleanup();
-  // Ends the cache's timers, which would keep Jest waiting.
-  stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState()));
-});
-
-// The store tells its listeners on the next frame, which must come before Jest tears down.
-const { setTimeout: realSetTimeout } = global;
-afterAll(() => new Promise((resolve) => realSetTimeout(resolve, 50)));
-
 /** A store signed in as `user` (null for nobody), talking to a fake server. */
 export function startSession({ user = OWNER, routes } = {}) {
   const server = fakeServer({
@@ -48,15 +38,14 @@ export function startSession({ user = OWNER, routes } = {}) {
     ...routes,
   });
   const store = createStore();
-  stores.push(store);
   store.dispatch(sessionRestored({ token: user && 'first-token', user }));
-  const setOnline = (online) => act(async () => void store.dispatch(connectionChanged(online)));
+  const setOnline = (online) => perform(() => store.dispatch(connectionChanged(online)));
   return { store, server, setOnline };
 }
 
 async function show(session, element) {
   render(<Providers store={session.store}>{element}</Providers>);
-  await act(async () => {});
+  await wait(0);
 }
 
 const Stack = createStackNavigator();

@@ -1,7 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { resetClock } from './clock';
 
-configure({ asyncUtilTimeout: 10_000 });
+resetClock(); // also for what a test file computes as it loads
+beforeEach(resetClock);
+configure({ asyncUtilTimeout: 3000 }); // on the fake clock
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -69,10 +73,11 @@ global.WebSocket = class {
   removeEventListener() {}
 };
 
-// Libraries' animations end on timers of their own, and the stack still imports a deprecated API.
-const LIBRARY_NOISE =
-  /InteractionManager|not wrapped in act[^]*(StackView|BottomTabView|PreventRemove|VirtualizedList|Animated|Modal|Card)/;
-for (const level of ['warn', 'error']) {
-  const log = console[level];
-  console[level] = (...parts) => LIBRARY_NOISE.test(parts.join(' ')) || log(...parts);
-}
+// Whatever the app or React logs fails the test, except that the stack imports a deprecated API.
+const logged = [];
+console.warn = console.error = (...parts) => logged.push(format(...parts));
+afterEach(() => {
+  cleanup();
+  jest.runOnlyPendingTimers(); // lets go of what an unmounted screen still held
+  expect(logged.splice(0).filter((text) => !text.startsWith('InteractionManager'))).toEqual([]);
+});

@@ -1,21 +1,6 @@
-import { act, cleanup } from '@testing-library/react-native';
 import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
 import { actionsFor } from '../../../rules/transitions.js';
-
-/** Thursday 28 January 2027, noon in London. */
-export const NOON = Date.parse('2027-01-28T12:00:00Z');
-
-/** Each test's clock starts at NOON, and moves only as the test waits. */
-export function startAtNoon() {
-  beforeEach(() => jest.useFakeTimers({ now: NOON }));
-  afterEach(() => {
-    cleanup();
-    jest.runOnlyPendingTimers();
-    jest.useRealTimers();
-  });
-}
-
-export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+import { NOON } from './clock';
 
 /** A visit as the server would give it to `party` now. It starts `hours` after NOON. */
 export function visitFor(party, { hours = DAY / HOUR, pet = 'Biscuit', vet, ...changes } = {}) {

@@ -1,3 +1,4 @@
+import { startAtNoon } from '../testing/clock';
 import {
   formatDay,
   formatDeviceTime,
@@ -9,8 +10,7 @@ import {
 
 const at = (startAt, utcOffsetMinutes) => ({ startAt, utcOffsetMinutes });
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-28T12:00:00Z') }));
-afterEach(() => jest.useRealTimers());
+startAtNoon();
 
 test("times read as on the clinic's clock", () => {
   expect(formatTime(at('2027-01-28T03:15:00Z', 345))).toBe('09:00');

@@ -1,13 +1,12 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
 import { mixed } from 'yup';
 import { line, lines, record } from '../../../../rules/fields.js';
 import { MESSAGES } from '../../../../rules/messages.js';
 import { http } from '../../api/http';
 import { useServerForm } from '../../hooks/useServerForm';
+import { perform, pick, press, type } from '../../testing/gestures';
 import { refuse, renderScreen } from '../../testing/render';
 import { Screen } from '../Screen';
 import { DateField } from './DateField';
@@ -54,20 +53,10 @@ function Editor({ navigation }) {
 }
 
 const open = (routes) => renderScreen(Editor, { routes: { 'POST /things': {}, ...routes } });
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function saved({ server, navigation }) {
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
   return server.sent('POST /things').map(({ body }) => body);
-}
-
-async function pick(label, date) {
-  press(label);
-  if (Platform.OS === 'android')
-    return act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
-  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
-  return press('Done');
 }
 
 function offerPhoto(renderAsync) {
@@ -81,18 +70,18 @@ function offerPhoto(renderAsync) {
 
 test('a double tap saves once, with the entry that was still being typed', async () => {
   const session = await open();
-  type('Tags', 'Pollen');
-  press('Add Pollen');
-  type('Tags', ' Beef ');
-  press('Save');
-  press('Save');
+  await type('Tags', 'Pollen');
+  await press('Add Pollen');
+  await type('Tags', ' Beef ');
+  const save = screen.getByRole('button', { name: 'Save' });
+  await perform(() => [fireEvent.press(save), fireEvent.press(save)]);
   expect(await saved(session)).toEqual([{ name: null, tags: ['Pollen', 'Beef'] }]);
 });
 
 test("a list entry's error shows at the list", async () => {
   await open();
-  type('Tags', 'Far too long for a tag');
-  press('Save');
+  await type('Tags', 'Far too long for a tag');
+  await press('Save');
   await screen.findByText(/at most 10 characters/);
 });
 
@@ -100,27 +89,27 @@ test("the server's errors go to their fields, or else above the button, and the 
   const { server } = await open({
     'POST /things': refuse(400, 'invalid', 'No.', { fields: { name: 'Taken.' } }),
   });
-  type('Name', 'Miso');
-  press('Save');
+  await type('Name', 'Miso');
+  await press('Save');
   await screen.findByText('Taken.');
 
   server.routes['POST /things'] = refuse(400, 'invalid', 'Unknown vet.', {
     fields: { vetId: 'Unknown vet.' },
   });
-  press('Save');
+  await press('Save');
   await screen.findByText('Unknown vet.');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Miso');
 });
 
 test('leaving asks before typed text is thrown away', async () => {
   const { navigation } = await open();
-  type('Name', 'Miso');
-  press('Back');
-  press('Keep editing');
+  await type('Name', 'Miso');
+  await press('Back');
+  await press('Keep editing');
   expect(navigation.getCurrentRoute().name).toBe('Tested');
 
-  press('Back');
-  press('Discard');
+  await press('Back');
+  await press('Discard');
   expect(navigation.getCurrentRoute().name).toBe('Previous');
 });
 
@@ -128,7 +117,7 @@ test("the platform's pickers give the local date, and midnight as the end of the
   const session = await open();
   await pick('Day', new Date(2026, 6, 1, 0, 30));
   await pick('Until', new Date(2001, 0, 15, 0, 0));
-  press('Save');
+  await press('Save');
   expect(await saved(session)).toMatchObject([{ day: '2026-07-01', until: 1440 }]);
 });
 
@@ -139,9 +128,9 @@ test('a photo is shrunk to JPEG, and Save waits for its upload', async () => {
   const session = await open({
     'POST /files/v1': () => new Promise((resolve) => (finishUpload = resolve)),
   });
-  press('Choose photo');
+  await press('Choose photo');
   await waitFor(() => expect(finishUpload).toBeDefined());
-  press('Save');
+  await press('Save');
   finishUpload({ id: 'photo-1' });
 
   expect(await saved(session)).toMatchObject([{ photoId: 'photo-1' }]);
@@ -152,7 +141,7 @@ test('a photo is shrunk to JPEG, and Save waits for its upload', async () => {
 test('a file that is no image is refused without an upload', async () => {
   offerPhoto(() => Promise.reject(new Error('Cannot decode')));
   const { server } = await open();
-  press('Choose photo');
+  await press('Choose photo');
   await screen.findByText(MESSAGES.notAnImage);
   expect(server.sent('POST /files/v1')).toEqual([]);
 });

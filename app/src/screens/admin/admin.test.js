@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { press, type } from '../../testing/gestures';
 import { ADMIN, page, refuse, renderApp, renderScreen } from '../../testing/render';
 import { ownProfile } from '../../testing/vetAccount';
 import AdminVets from './AdminVets';
@@ -6,10 +7,8 @@ import Applications from './Applications';
 
 jest.mock('../../utils/readBlob', () => ({ blobToDataUrl: () => 'data:image/jpeg;base64,AA' }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const dialog = () => within(screen.getAllByLabelText(/Okoye\?$/)[0]);
 const confirm = (name) => act(async () => fireEvent.press(dialog().getByRole('button', { name })));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const LICENCE = 'GET https://api.example.test/api/files/v1/licence-1';
 

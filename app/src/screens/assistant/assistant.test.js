@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NOT_A_DIAGNOSIS, SEE_A_VET } from '../../../../rules/assistant.js';
+import { press } from '../../testing/gestures';
 import { NO_CONNECTION, page, refuse, renderScreen } from '../../testing/render';
 import Assistant from './Assistant';
 
@@ -16,11 +17,6 @@ const reply = (answer, emergency = null) => ({
   text: [emergency?.text, answer, NOT_A_DIAGNOSIS].filter(Boolean).join('\n\n'),
   emergency,
 });
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 const input = () => screen.getByLabelText('Type your question');
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { http } from '../../api/http';
 import { selectSession } from '../../store/session';
+import { press, type } from '../../testing/gestures';
 import { OWNER, refuse, renderScreen } from '../../testing/render';
 
 const STALE = refuse(401, 'reauth_required', 'Confirm it is you.');
@@ -27,8 +28,7 @@ const outcomeOf = (request) =>
     ({ data }) => data,
     ({ code }) => code,
   );
-const enter = async (code) =>
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
+const enter = (code) => type('6-digit code', code);
 const closed = () =>
   waitFor(() => expect(screen.queryAllByText("Confirm it's you").length).toBe(0));
 
@@ -56,7 +56,7 @@ test('requests that need a fresh sign-in share one prompt, then resume as they w
 test('cancelling fails the request and keeps the sign-in', async () => {
   const { store } = await start();
   const outcome = outcomeOf(http.post('/guarded', {}));
-  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await press('Cancel');
 
   expect(await outcome).toBe('reauth_cancelled');
   expect(selectSession(store.getState()).token).toBe('first-token');

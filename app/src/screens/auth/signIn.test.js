@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { perform, press, type } from '../../testing/gestures';
 import { NO_CONNECTION, OWNER, page, refuse, renderApp } from '../../testing/render';
-
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const WRONG_CODE = refuse(400, 'wrong_code', 'That code is wrong or has expired.');
 
@@ -20,7 +19,7 @@ const signedOut = (user = OWNER, routes = {}) =>
 
 async function askForCode(email = 'owner@example.test') {
   await type('Email', email);
-  press('Email me a code');
+  await press('Email me a code');
 }
 
 test('signs in on the sixth digit, however the address and the code were typed', async () => {
@@ -49,7 +48,7 @@ test('an unreachable server keeps the address for another try', async () => {
   await screen.findByText(/couldn't reach the server/);
 
   server.routes['POST /auth/v1/code'] = null;
-  press('Email me a code');
+  await press('Email me a code');
   await screen.findByText('We sent a code to owner@example.test.');
 });
 
@@ -59,7 +58,7 @@ test('a wrong code says so, and a new one can be asked for', async () => {
   await type('6-digit code', '999999');
   await screen.findByText('That code is wrong or has expired.');
 
-  press('Send a new code');
+  await press('Send a new code');
   await screen.findByText('A new code is on its way.');
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   expect(server.sent('POST /auth/v1/code')).toHaveLength(2);
@@ -71,7 +70,7 @@ test("the demo's hint enters as one of its accounts", async () => {
     accounts: [{ label: 'Vet', email: 'vet@example.test' }],
   };
   await signedOut(OWNER, { 'GET /auth/v1/options': { providers: [], hint } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Vet' }));
+  await press('Vet');
   await screen.findByText('We sent a code to vet@example.test.');
 });
 
@@ -80,10 +79,10 @@ test('a newcomer chooses a role, a name and a suggested city', async () => {
     user: { ...OWNER, role: null, displayName: null },
     routes: { 'GET /vets/v1/cities': page([{ city: 'Orléans' }]), 'POST /users/v1/me/role': OWNER },
   });
-  fireEvent.press(await screen.findByRole('radio', { name: /Pet owner/ }));
+  await press(/Pet owner/, 'radio');
   await type('Your name', ' Sam Rivera ');
-  fireEvent.press(await screen.findByRole('button', { name: 'Orléans' }));
-  press('Continue');
+  await press('Orléans');
+  await press('Continue');
 
   await screen.findByRole('button', { name: 'Settings' });
   expect(server.sent('POST /users/v1/me/role')[0].body).toEqual({
@@ -98,8 +97,20 @@ test('signing out works even when the server cannot be told', async () => {
     user: { ...OWNER, role: null },
     routes: { 'POST /auth/v1/sign-out': NO_CONNECTION },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await press('Sign out');
 
   await screen.findByLabelText('Email');
   expect(server.sent('POST /auth/v1/sign-out')).toHaveLength(1);
 });
+
+if (Platform.OS === 'android') {
+  test('the back button leads from the code to the address', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await signedOut();
+    await askForCode();
+    await screen.findByLabelText('6-digit code');
+
+    await perform(listen.mock.lastCall[1]);
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('owner@example.test');
+  });
+}

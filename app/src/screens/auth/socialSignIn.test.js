@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { selectSession } from '../../store/session';
-import { tap, type } from '../../testing/ownerPath';
+import { press, type } from '../../testing/gestures';
 import { OWNER, renderScreen } from '../../testing/render';
 import SignIn from './SignIn';
 
@@ -39,7 +39,7 @@ async function continueWithProvider(answerOf) {
       'POST /auth/v1/social/link': { token: 'linked', user: OWNER },
     },
   });
-  await tap('Continue with Example ID');
+  await press('Continue with Example ID');
   return rendered;
 }
 

@@ -1,6 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pick, press } from '../../testing/gestures';
 import { NO_CONNECTION, renderScreen, VET } from '../../testing/render';
 import { savedSchedule } from '../../testing/vetAccount';
 import { addDays, formatDate, today } from '../../utils/time';
@@ -8,21 +7,6 @@ import Availability from './Availability';
 
 jest.mock('../../hooks/useDebounced', () => ({ useDebounced: (value) => value }));
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
-
-/** Turns the platform's own picker to a local date and time. */
-async function pick(label, dateTime) {
-  await press(label);
-  const onValueChange =
-    Platform.OS === 'android'
-      ? DateTimePickerAndroid.open.mock.lastCall[0].onValueChange
-      : screen.UNSAFE_getByType('DateTimePicker').props.onValueChange;
-  await act(async () => onValueChange({}, new Date(dateTime)));
-  if (Platform.OS === 'ios') await press('Done');
-}
 const pickTime = (label, time) => pick(label, `2001-01-15T${time}`);
 const pickDate = (label, date) => pick(label, `${date}T12:00`);
 
@@ -49,7 +33,7 @@ async function open(initial, outsideOf = () => []) {
   });
   async function save() {
     await press('Save changes');
-    await waitFor(() => expect(screen.queryByText('Save changes')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Save changes')).not.toBeOnTheScreen());
     return saved;
   }
   return { ...opened, save };

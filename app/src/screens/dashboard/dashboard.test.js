@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { api } from '../../api/api';
+import { startAtNoon, wait } from '../../testing/clock';
 import { page, renderScreen, VET } from '../../testing/render';
-import { startAtNoon, visitFor, wait } from '../../testing/visits';
+import { visitFor } from '../../testing/visits';
 import Dashboard from './Dashboard';
 import { HELD_AFTER_ACTING, LOCKED_AFTER_MOVING } from './useSteadyRows';
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { tap, type } from '../../testing/ownerPath';
+import { press, type } from '../../testing/gestures';
 import { ADMIN, NO_CONNECTION, OWNER, page, renderScreen } from '../../testing/render';
 import Forum from './Forum';
 import PostEditor from './PostEditor';
@@ -35,7 +35,7 @@ test('the feed follows its tab, and offline offers a retry', async () => {
     },
   });
   await screen.findByText('Itchy ears');
-  await tap('Grooming', 'tab');
+  await press('Grooming', 'tab');
   await screen.findByText('No posts here yet');
   await setOnline(false);
   await screen.findByText('Connect to the internet to open the forum');
@@ -46,7 +46,7 @@ test('a short title is refused at its field, and nothing is sent', async () => {
   const { server } = await renderScreen(PostEditor, { params: { category: 'general' } });
   await type('Title', 'Hi');
   await type('Message', 'Hello all');
-  await tap('Post');
+  await press('Post');
   await screen.findByText('Title must be at least 5 characters.');
   expect(server.sent(`POST ${POSTS}`)).toEqual([]);
 });
@@ -54,13 +54,13 @@ test('a short title is refused at its field, and nothing is sent', async () => {
 test('a reply that fails is kept, and one that is sent is cleared', async () => {
   const { server } = await openThread(postOf(), { [`POST ${POSTS}`]: NO_CONNECTION });
   await type('Your reply', 'Ask your vet.');
-  await tap('Reply');
+  await press('Reply');
   await screen.findByRole('alert');
   expect(screen.getByDisplayValue('Ask your vet.')).toBeTruthy();
 
   server.routes[`POST ${POSTS}`] = postOf({ id: 'reply' });
-  await tap('Reply');
-  await waitFor(() => expect(screen.queryByDisplayValue('Ask your vet.')).toBeNull());
+  await press('Reply');
+  await waitFor(() => expect(screen.queryByDisplayValue('Ask your vet.')).not.toBeOnTheScreen());
   expect(server.sent(`POST ${POSTS}`).at(-1).body).toEqual({
     parentId: 'ears',
     body: 'Ask your vet.',
@@ -91,7 +91,7 @@ test('the queue shows a post once, with every reason', async () => {
   });
   expect(await screen.findAllByText('Itchy ears')).toHaveLength(1);
   expect(screen.getAllByText(/Spam|Rude/)).toHaveLength(2);
-  await tap('Hide post');
+  await press('Hide post');
   await screen.findByText('No open reports');
   expect(server.sent(`POST ${POSTS}/ears/hide`)).toHaveLength(1);
 });

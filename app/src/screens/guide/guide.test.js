@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { GUIDE_OFFLINE } from '../../../../rules/guide.js';
+import { press, type } from '../../testing/gestures';
 import { ADMIN, NO_CONNECTION, page, refuse, renderScreen } from '../../testing/render';
 import AdminGuide from './AdminGuide';
 import Guide from './Guide';
@@ -22,13 +23,6 @@ const BURNS = {
   revision: 3,
 };
 const params = { articleId: 'burns' };
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a visitor sees the banner and opens a topic, and is asked for no clinic', async () => {
   const routes = { 'GET /guide/v1': page([BURNS]) };

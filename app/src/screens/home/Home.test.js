@@ -1,21 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  BISCUIT,
-  ownerRoutes,
-  slotAt,
-  startOnThursdayMorning,
-  tap,
-  visitAt,
-} from '../../testing/ownerPath';
+import { press } from '../../testing/gestures';
+import { BISCUIT, ownerRoutes, slotAt, visitAt } from '../../testing/ownerPath';
 import { NO_CONNECTION, page, renderScreen } from '../../testing/render';
 import Home from './Home';
 
-startOnThursdayMorning();
 const openHome = (routes) => renderScreen(Home, { routes: ownerRoutes(routes) });
 
 test('an owner with no pets is asked for the first', async () => {
   const { navigated } = await openHome({ 'GET /pets/v1': page([]) });
-  await tap('Add your first pet');
+  await press('Add your first pet');
   expect(navigated).toEqual([{ name: 'PetEditor' }]);
 });
 
@@ -27,9 +20,9 @@ test('shows the next visit, the pets and the shortcuts', async () => {
   expect(screen.getByText('Good morning')).toBeOnTheScreen();
   expect(screen.queryByText('Add your first pet')).toBeNull();
 
-  await tap(/Dr Amara Okoye/);
+  await press(/Dr Amara Okoye/);
   fireEvent.press(screen.getByLabelText('Biscuit'));
-  await tap('Emergency');
+  await press('Emergency');
   expect(navigated).toEqual([
     { name: 'VisitDetail', params: { visitId: 'visit' } },
     { name: 'PetDetail', params: { petId: 'biscuit' } },
@@ -51,6 +44,6 @@ test('pets that fail to load are not taken for none, and Emergency stays in reac
   expect(screen.getByRole('button', { name: 'Emergency' })).toBeOnTheScreen();
 
   server.routes['GET /pets/v1'] = page([BISCUIT]);
-  await tap('Retry');
+  await press('Retry');
   await screen.findByRole('button', { name: 'Biscuit' });
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NOTICE_KINDS } from '../../../../rules/notices.js';
+import { startAtNoon } from '../../testing/clock';
 import { page, renderScreen } from '../../testing/render';
-import { noticeOf, startAtNoon } from '../../testing/visits';
+import { noticeOf } from '../../testing/visits';
 import Notices from './Notices';
 
 startAtNoon();
@@ -28,7 +29,7 @@ test.each(Object.keys(NOTICE_KINDS))('a %s notice opens its target and is read',
   const { navigated, server } = await open([notice]);
   fireEvent.press(await screen.findByText(NOTICE_KINDS[kind].title));
   expect(navigated).toEqual([other ?? { name: 'VisitDetail', params: { visitId: 'target' } }]);
-  await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Unread')).not.toBeOnTheScreen());
   expect(server.sent('POST /notifications/v1/read')[0].body).toEqual({ targetId: 'target' });
 });
 
@@ -38,5 +39,5 @@ test('says which visit each is about, and marks all read', async () => {
   expect(screen.getAllByText('Tomorrow, 12:00')).toHaveLength(2);
   expect(screen.getAllByLabelText('Unread')).toHaveLength(2);
   fireEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
-  await waitFor(() => expect(screen.queryAllByLabelText('Unread')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByLabelText('Unread').length).toBe(0));
 });

@@ -1,19 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { api } from '../../api/api';
-import {
-  BISCUIT,
-  ownerRoutes,
-  slotAt,
-  startOnThursdayMorning,
-  tap,
-  type,
-  visitAt,
-} from '../../testing/ownerPath';
+import { press, type } from '../../testing/gestures';
+import { BISCUIT, ownerRoutes, slotAt, visitAt } from '../../testing/ownerPath';
 import { NO_CONNECTION, page, refuse, renderScreen, VET } from '../../testing/render';
 import PetDetail from './PetDetail';
 import PetEditor from './PetEditor';
 
-startOnThursdayMorning();
 const params = { petId: 'biscuit' };
 const SAVE = 'PATCH /pets/v1/biscuit';
 const open = (Screen, routes, options) =>
@@ -23,7 +15,7 @@ describe('Pet Editor', () => {
   test('a new pet needs a name and a species, and says so at each field', async () => {
     const { server } = await open(PetEditor, {}, { params: undefined });
     await type('Weight in kg', 'heavy');
-    await tap('Save');
+    await press('Save');
 
     await screen.findByText("Enter your pet's name.");
     expect(screen.getByText('Choose a species.')).toBeOnTheScreen();
@@ -36,9 +28,9 @@ describe('Pet Editor', () => {
     const { server, navigated } = await open(PetEditor, { [SAVE]: BISCUIT });
     await type('Weight in kg', '8,5');
     await type('Conditions', 'Arthritis');
-    await tap('Not sure? Estimate the age');
+    await press('Not sure? Estimate the age');
     await type('Estimated age in years', '4');
-    await tap('Save');
+    await press('Save');
 
     await waitFor(() => expect(navigated).toEqual([{ name: 'PetDetail', params }]));
     expect(server.sent(SAVE)[0].body).toMatchObject({
@@ -53,11 +45,11 @@ describe('Pet Editor', () => {
   test('a failed save keeps what was typed, and leaving asks first', async () => {
     await open(PetEditor, { [SAVE]: NO_CONNECTION });
     await type('Name', 'Sir Biscuit');
-    await tap('Save');
+    await press('Save');
     await screen.findByText(/couldn't reach the server/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sir Biscuit');
 
-    await tap('Back');
+    await press('Back');
     await screen.findByText('Discard your changes?');
   });
 
@@ -67,13 +59,13 @@ describe('Pet Editor', () => {
       [DELETE]: refuse(409, 'has_upcoming_visits', 'Cancel that first.'),
     });
     await type('Name', 'Unsaved');
-    await tap('Delete pet');
+    await press('Delete pet');
     expect(server.sent(DELETE)).toEqual([]);
-    await tap(/^Delete$/);
+    await press(/^Delete$/);
     await screen.findByText('Cancel that first.');
 
     server.routes[DELETE] = null;
-    await tap(/^Delete$/);
+    await press(/^Delete$/);
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
   });
 });
@@ -94,7 +86,7 @@ describe('Pet Detail', () => {
     ]) {
       await screen.findByText(text);
     }
-    await tap('Book a visit');
+    await press('Book a visit');
     expect(navigated).toEqual([
       { name: 'VetSearch', params: { petId: 'biscuit', species: 'dog' } },
     ]);

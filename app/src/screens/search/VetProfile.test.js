@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { press } from '../../testing/gestures';
 import {
   changeSlots,
   FREE,
@@ -6,15 +7,12 @@ import {
   slotAt,
   SLOTS,
   slotsAnswer,
-  startOnThursdayMorning,
-  tap,
   timesShown,
   visitAt,
 } from '../../testing/ownerPath';
 import { refuse, renderScreen } from '../../testing/render';
 import VetProfile from './VetProfile';
 
-startOnThursdayMorning();
 const openProfile = (routes, params) =>
   renderScreen(VetProfile, { params: { vetId: 'okoye', ...params }, routes: ownerRoutes(routes) });
 const expectTimes = (times) => waitFor(() => expect(timesShown()).toEqual(times));
@@ -34,8 +32,8 @@ test("shows the credentials, each day's count and the times by part of day", asy
   expect(screen.getAllByRole('radio')).toHaveLength(15);
   expect(screen.getByRole('radio', { name: /28 Jan, 4 free times/ })).toBeChecked();
 
-  await tap(/29 Jan, 1 free time/, 'radio');
-  await tap('Tomorrow, 09:00');
+  await press(/29 Jan, 1 free time/, 'radio');
+  await press('Tomorrow, 09:00');
   expect(navigated).toEqual([
     { name: 'Booking', params: { vetId: 'okoye', startAt: FREE[4].startAt } },
   ]);
@@ -74,9 +72,9 @@ test('a fully booked vet can be watched, and the alert turned off', async () => 
     'DELETE /availability/v1/okoye/alert': setAlert(false),
   });
   await screen.findByText('No free times in the next 14 days.');
-  await tap('Tell me if a time opens');
+  await press('Tell me if a time opens');
   await screen.findByText("We'll tell you if a time opens.");
-  await tap('Turn the alert off');
+  await press('Turn the alert off');
   await screen.findByText('Tell me if a time opens');
 });
 
@@ -87,7 +85,7 @@ test('a move says which time stands and passes the visit on', async () => {
     moving,
   );
   await screen.findByText('Tomorrow, 15:00 stands until the vet confirms the new time.');
-  await tap('Today, 14:00');
+  await press('Today, 14:00');
   expect(navigated[0].params).toMatchObject(moving);
 });
 

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { press, type } from '../../testing/gestures';
 import {
   cardOf,
   changeSlots,
@@ -8,15 +9,11 @@ import {
   ownerRoutes,
   slotAt,
   SLOTS,
-  startOnThursdayMorning,
-  tap,
   timesShown,
-  type,
 } from '../../testing/ownerPath';
 import { NO_CONNECTION, page, renderApp, renderScreen } from '../../testing/render';
 import VetSearch from './VetSearch';
 
-startOnThursdayMorning();
 const SEARCH = 'GET /vets/v1';
 const LIND = cardOf({ ...OKOYE, id: 'lind', fullName: 'Dr Tomas Lind' }, [slotAt('08:30', 1)]);
 const openSearch = (routes, params) =>
@@ -27,7 +24,7 @@ const expectSearch = ({ server }, filters) =>
 
 test("starts in the owner's city, and a time leads straight to Booking with the pet", async () => {
   const app = await openSearch({}, { petId: 'biscuit', species: 'dog' });
-  await tap('Today, 10:00');
+  await press('Today, 10:00');
 
   await expectSearch(app, { city: 'Bristol', species: 'dog' });
   expect(app.navigated).toEqual([
@@ -41,16 +38,16 @@ test('filters by a suggested city, species and day, and clears them all', async 
     'GET /vets/v1/cities': page([{ city: 'Orléans' }]),
     [SEARCH]: ({ params }) => page(params.date ? [] : [LIND]),
   });
-  await tap('City: Bristol');
-  await tap('Orléans');
-  await tap('Species: Any pet');
-  await tap('Rabbit', 'radio');
-  await tap('Day: Any day');
-  await tap('Tomorrow', 'radio');
+  await press('City: Bristol');
+  await press('Orléans');
+  await press('Species: Any pet');
+  await press('Rabbit', 'radio');
+  await press('Day: Any day');
+  await press('Tomorrow', 'radio');
   await expectSearch(app, { city: 'Orléans', species: 'rabbit', date: '2027-01-29' });
 
   await screen.findByText('No vets match these filters');
-  await tap('Clear filters');
+  await press('Clear filters');
   await screen.findByText('Dr Tomas Lind');
   await expectSearch(app, {});
 });
@@ -104,7 +101,7 @@ test('a vet with nothing free says so, and a failed search can be retried', asyn
   const { server } = await openSearch({ [SEARCH]: NO_CONNECTION });
   await screen.findByText('No connection');
   server.routes[SEARCH] = page([cardOf(OKOYE, [])]);
-  await tap('Retry');
+  await press('Retry');
   await screen.findByText('No free times in the next 14 days');
 });
 
@@ -114,13 +111,13 @@ test('the profile draws at once from the result, and Back keeps the list', async
     routes: ownerRoutes({ 'GET /vets/v1/okoye': profile.answer }),
   });
   await act(async () => navigation.navigate('VetSearch'));
-  await tap(/^Dr Amara Okoye/);
+  await press(/^Dr Amara Okoye/);
   await screen.findByRole('heading', { name: 'Dr Amara Okoye' });
   expect(screen.queryByText(OKOYE.bio)).toBeNull();
 
   await profile.release();
   await screen.findByText(OKOYE.bio);
-  await tap('Back');
+  await press('Back');
   await screen.findByText('Verified vets, soonest first');
   expect(server.sent(SEARCH)).toHaveLength(1);
 });

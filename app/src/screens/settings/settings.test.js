@@ -2,9 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { selectSession } from '../../store/session';
-import { tap, type } from '../../testing/ownerPath';
+import { startAtNoon } from '../../testing/clock';
+import { press, type } from '../../testing/gestures';
 import { OWNER, page, refuse, renderScreen, VET } from '../../testing/render';
-import { startAtNoon, visitFor } from '../../testing/visits';
+import { visitFor } from '../../testing/visits';
 import DeleteAccount from './DeleteAccount';
 import Settings from './Settings';
 
@@ -16,11 +17,11 @@ test('a reminder time is saved as it is chosen, and goes back if that fails', as
   const { server } = await renderScreen(Settings, {
     routes: { [ME]: ({ body }) => ({ ...OWNER, ...body }) },
   });
-  await tap('2 hours', 'radio');
+  await press('2 hours', 'radio');
   await waitFor(() => expect(server.sent(ME)[0].body).toEqual({ reminderLeadHours: 2 }));
 
   server.routes[ME] = refuse(503, 'unavailable', 'Try again in a moment.');
-  await tap('1 hour', 'radio');
+  await press('1 hour', 'radio');
   await screen.findByText('Try again in a moment.');
   expect(screen.getByRole('radio', { name: '2 hours' })).toBeChecked();
 });
@@ -29,7 +30,7 @@ test('says how to enable push once permission is denied', async () => {
   getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: false });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderScreen(Settings);
-  await tap('Open phone settings');
+  await press('Open phone settings');
   expect(openSettings).toHaveBeenCalled();
 });
 
@@ -41,9 +42,9 @@ test('an address that is taken comes back to its field', async () => {
       'POST /auth/v1/email': refuse(400, 'invalid', taken, { fields: { email: taken } }),
     },
   });
-  await tap('Change email');
+  await press('Change email');
   await type('New email', 'new@example.test');
-  await tap('Send code');
+  await press('Send code');
   await type('6-digit code', '123456');
   await screen.findByText(taken);
   expect(screen.getByDisplayValue('new@example.test')).toBeTruthy();
@@ -64,8 +65,8 @@ test('deletion asks first, then signs the device out', async () => {
   const { store } = await renderScreen(DeleteAccount, {
     routes: { 'POST /users/v1/me/deletion': () => {} },
   });
-  await tap('Delete my data');
+  await press('Delete my data');
   expect(selectSession(store.getState()).token).toBeTruthy();
-  await tap('Delete');
+  await press('Delete');
   await waitFor(() => expect(selectSession(store.getState()).token).toBeFalsy());
 });

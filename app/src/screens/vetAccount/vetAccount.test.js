@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { api } from '../../api/api';
+import { press, type } from '../../testing/gestures';
 import { NO_CONNECTION, page, refuse, renderApp, renderScreen, VET } from '../../testing/render';
 import { ownProfile, savedSchedule } from '../../testing/vetAccount';
 import VetOnboarding from './VetOnboarding';
@@ -7,12 +8,6 @@ import VetPending from './VetPending';
 import VetProfileEditor from './VetProfileEditor';
 
 jest.mock('../../utils/preparePhoto', () => ({ preparePhoto: async () => 'photo' }));
-
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const VERIFIED = ownProfile({ verification: 'verified', wasVerified: true });
 
@@ -119,7 +114,7 @@ describe('the profile', () => {
     await press(/Kolkata time/);
     await press('Save changes');
 
-    await waitFor(() => expect(screen.queryByText('Save changes')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Save changes')).not.toBeOnTheScreen());
     expect(bodies(server, 'PATCH /vets/v1/me')).toEqual([
       { feeNote: 'From £48', timezone: 'Asia/Kolkata' },
     ]);
@@ -137,7 +132,7 @@ describe('the profile', () => {
 
     await press('Save changes');
     await press('Save and send');
-    await waitFor(() => expect(screen.queryByText('Save changes')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Save changes')).not.toBeOnTheScreen());
     expect(bodies(server, 'PATCH /vets/v1/me')).toEqual([{ licenseNumber: 'RC-9999' }]);
   });
 

@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
+import { startAtNoon, wait } from '../../testing/clock';
 import { NO_CONNECTION, OWNER, page, refuse, renderScreen, VET } from '../../testing/render';
-import { startAtNoon, visitFor, wait } from '../../testing/visits';
+import { visitFor } from '../../testing/visits';
 import VisitDetail from './VisitDetail';
 import Visits from './Visits';
 
