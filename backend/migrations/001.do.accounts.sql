@@ -75,6 +75,8 @@ CREATE INDEX ON notifications (email_due_at) WHERE email_due_at IS NOT NULL;
 CREATE TABLE outbox (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The notice that it tells of, if any.
+  notice_id uuid,
   recipient text NOT NULL,
   subject text NOT NULL,
   body text NOT NULL,

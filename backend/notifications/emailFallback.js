@@ -13,16 +13,8 @@ const CLAIM_DUE = `
       SELECT id FROM notifications WHERE email_due_at <= $1
       ORDER BY email_due_at LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED))
     RETURNING *)
-  ${withTargets(`
-    SELECT claimed.*, u.email, u.notifications_on AND u.deletion_requested_at IS NULL AS wanted
-    FROM claimed JOIN users u ON u.id = claimed.user_id`)}
+  ${withTargets('SELECT claimed.*, u.email FROM claimed JOIN users u ON u.id = claimed.user_id')}
   ORDER BY n.seq`;
-
-// These speak of how things stand, so they mislead once the visit has moved on.
-const STATUS_SPOKEN_OF = { reminder: 'confirmed', unconfirmed: 'requested' };
-
-const isStillTrue = ({ kind, status, startAt }, now) =>
-  !STATUS_SPOKEN_OF[kind] || (status === STATUS_SPOKEN_OF[kind] && startAt > now);
 
 const formatsByZone = new Map();
 
@@ -43,15 +35,15 @@ function mailFor(row) {
     row.startAt && `When: ${describeTime(row.startAt, row.timezone)}`,
     '\nOpen Pet Healthcare Booking for the details. You can turn these emails off in Settings.',
   ];
-  return { userId: row.userId, to: row.email, subject, text: lines.filter(Boolean).join('\n') };
+  const text = lines.filter(Boolean).join('\n');
+  return { userId: row.userId, noticeId: row.id, to: row.email, subject, text };
 }
 
 export function emailUnreadNotices(context) {
   return inBatches(context, () =>
     context.transaction(async (tx) => {
       const due = await tx.query(CLAIM_DUE, [tx.now]);
-      const toSend = due.filter((row) => row.wanted && isStillTrue(row, tx.now));
-      await queueMail(tx, toSend.map(mailFor));
+      await queueMail(tx, due.map(mailFor));
       return due.length === BATCH_SIZE;
     }),
   );

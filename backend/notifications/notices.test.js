@@ -145,6 +145,21 @@ describe('mail', () => {
     assert.deepEqual(subjectsTo(vet), ['New visit request']);
   });
 
+  test('that waited for the server is dropped if it is no longer true or wanted', async () => {
+    const { owner, vet, at } = await newQuietScene();
+    await owner.patch('/users/v1/me', { reminderLeadHours: 1 });
+    await bookConfirmed(owner, vet, { startAt: at(2) });
+    await owner.post('/notifications/v1/read');
+    await book(owner, vet, { startAt: at(200) });
+    mail.greet = (answer) => answer(Object.assign(new Error('Down'), { responseCode: 421 }));
+    await server.setClock(at(1));
+    await server.advance(2 * MINUTE);
+    await vet.patch('/users/v1/me', { notificationsOn: false });
+    mail.greet = acceptAtOnce;
+    await server.setClock(at(2));
+    assert.deepEqual([subjectsTo(owner), subjectsTo(vet)], [[], []]);
+  });
+
   test('that hangs holds up no booking', async () => {
     const { owner, vet, at } = await newQuietScene();
     await book(owner, vet, { startAt: at(50) });
