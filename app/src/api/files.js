@@ -27,3 +27,8 @@ export const { useGetFileQuery, useUploadPhotoMutation } = api.injectEndpoints({
     }),
   }),
 });
+
+export const selectIsUploading = (state) =>
+  Object.values(state[api.reducerPath].mutations).some(
+    ({ endpointName, status }) => endpointName === 'uploadPhoto' && status === 'pending',
+  );

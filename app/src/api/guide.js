@@ -30,8 +30,3 @@ export const {
     }),
   }),
 });
-
-export const selectIsUploading = (state) =>
-  Object.values(state[api.reducerPath].mutations).some(
-    ({ endpointName, status }) => endpointName === 'uploadPhoto' && status === 'pending',
-  );

@@ -2,7 +2,7 @@ import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MAX_STEP_LENGTH, MAX_STEPS } from '../../../../rules/guide.js';
-import { selectIsUploading } from '../../api/guide';
+import { selectIsUploading } from '../../api/files';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldFrame } from '../../components/form/FieldFrame';
