@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { itemsOf } from '../api/api';
 import { useOnline } from '../hooks/useOnline';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -9,6 +9,26 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { QueryState } from './QueryState';
 import { useScreenColumn } from './Screen';
+
+// The space below a row is part of it. The list adds up row heights to find what is in view, so
+// with a `gap` it drifts further with every row, until it draws nothing and stops loading.
+function Row({ onLayout, onFocusCapture, children }) {
+  return (
+    <View onLayout={onLayout} onFocusCapture={onFocusCapture} style={styles.row}>
+      {children}
+    </View>
+  );
+}
+
+/** The list reports its end only once, so a report that comes during a refetch has to wait. */
+function useNextPage({ hasNextPage, isFetching, isError, fetchNextPage }, count) {
+  const [countAtEnd, setCountAtEnd] = useState(null);
+  const isDue = countAtEnd === count && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isDue) fetchNextPage();
+  }, [isDue, fetchNextPage]);
+  return () => setCountAtEnd(count);
+}
 
 /** An infinite query as a list that loads as it scrolls. `items` replaces the query's own. */
 export function PagedList({
@@ -22,33 +42,35 @@ export function PagedList({
   contentContainerStyle,
   ...props
 }) {
-  const { currentData, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage, isError } =
-    query;
+  const { currentData, hasNextPage, fetchNextPage, isFetchingNextPage, isError } = query;
   const loaded = useMemo(() => itemsOf(currentData), [currentData]);
   const online = useOnline();
   const hidden = offlineTitle && !online;
+  const rows = hidden ? [] : (items ?? loaded);
+  const onEndReached = useNextPage(query, loaded.length);
   const column = useScreenColumn();
   const refreshControl = usePullToRefresh(query.refetch);
 
   return (
     <FlatList
-      data={hidden ? [] : (items ?? loaded)}
+      data={rows}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
-      onEndReached={() => hasNextPage && !isFetching && !isError && fetchNextPage()}
+      CellRendererComponent={Row}
+      onEndReached={onEndReached}
       onEndReachedThreshold={1}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[column, styles.content, contentContainerStyle]}
-      ListHeaderComponent={header ? <View style={layout.stack}>{header}</View> : null}
+      ListHeaderComponent={header ? <View style={[layout.stack, styles.row]}>{header}</View> : null}
       ListEmptyComponent={
         <QueryState query={query} offlineTitle={offlineTitle}>
           {() => (empty ? <EmptyState {...empty} /> : null)}
         </QueryState>
       }
       ListFooterComponent={
-        <View style={layout.stack}>
+        <View style={[layout.stack, rows.length === 0 && styles.belowEmpty]}>
           {hasNextPage && currentData && !hidden ? (
             <Button
               kind="link"
@@ -66,5 +88,12 @@ export function PagedList({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.gap, paddingTop: space.xs, paddingBottom: space.md },
+  content: {
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    // In a flex column, a browser lays out every row again whenever one comes or goes.
+    ...Platform.select({ web: { display: 'block' } }),
+  },
+  row: { paddingBottom: space.gap },
+  belowEmpty: { paddingTop: space.gap },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { SECOND } from '../../../../rules/time.js';
 import { useGetSlotsQuery } from '../../api/slots';
 import { useWatchVets } from '../../hooks/useWatchVets';
@@ -21,8 +21,9 @@ function SlotFetcher({ vetId, date, onSlots }) {
  * Keeps a search card's times true. Once they may have changed it fetches this vet's alone, and
  * only while the card is in view. It draws nothing.
  */
-export function SlotFollower({ vet, inView, ...props }) {
+export function SlotFollower({ vet, index, view, ...props }) {
   const [stale, setStale] = useState(() => Date.now() - vet.foundAt > FRESH_FOR);
   useWatchVets([vet.id], () => setStale(true));
-  return stale && inView ? <SlotFetcher vetId={vet.id} {...props} /> : null;
+  const isDue = useSyncExternalStore(view.subscribe, () => stale && view.has(index));
+  return isDue ? <SlotFetcher vetId={vet.id} {...props} /> : null;
 }

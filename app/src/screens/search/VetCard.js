@@ -43,12 +43,12 @@ const CardFace = memo(function CardFace({ vet, slots, chosen, onOpen, onPick }) 
   );
 });
 
-export const VetCard = memo(function VetCard({ vet, date, inView, ...face }) {
+export const VetCard = memo(function VetCard({ vet, date, index, view, ...face }) {
   const [slots, setSlots] = useState(vet.nextSlots);
   return (
     <>
       <CardFace vet={vet} slots={slots} {...face} />
-      <SlotFollower vet={vet} date={date} inView={inView} onSlots={setSlots} />
+      <SlotFollower vet={vet} date={date} index={index} view={view} onSlots={setSlots} />
     </>
   );
 });
@@ -56,7 +56,6 @@ export const VetCard = memo(function VetCard({ vet, date, inView, ...face }) {
 const styles = StyleSheet.create({
   card: {
     gap: space.sm,
-    marginBottom: space.gap,
     padding: space.md - 2,
     borderWidth: 2,
     borderColor: colors.card,

@@ -1,11 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { itemsOf } from '../../api/api';
 import { useListPetsQuery } from '../../api/pets';
 import { useSearchVetsQuery } from '../../api/vets';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
-import { space } from '../../styles/theme';
+import { trackView } from './trackView';
 import { VetCard } from './VetCard';
 
 const FIRST_SCREENFUL = 5;
@@ -39,20 +38,7 @@ export function VetResults({ search, round, chosenId, onFirstVet, onOpen, onPick
     if (!isLoading) onFirstVet(firstId);
   }, [isLoading, firstId, onFirstVet]);
 
-  const [firstInView, setFirstInView] = useState(0);
-  const [lastInView, setLastInView] = useState(FIRST_SCREENFUL - 1);
-  const noteView = useCallback(({ viewableItems }) => {
-    if (viewableItems.length === 0) return;
-    setFirstInView(viewableItems[0].index);
-    setLastInView(viewableItems.at(-1).index);
-  }, []);
-
-  // The list reports its end only once for each length, and a fast scroll can outrun that.
-  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const needsMore = hasNextPage && lastInView + FIRST_SCREENFUL >= itemsOf(currentData).length;
-  useEffect(() => {
-    if (needsMore && !isFetching && !isError) fetchNextPage();
-  }, [needsMore, isFetching, isError, fetchNextPage]);
+  const [view] = useState(() => trackView(FIRST_SCREENFUL));
 
   return (
     <PagedList
@@ -67,27 +53,25 @@ export function VetResults({ search, round, chosenId, onFirstVet, onOpen, onPick
           vet={vet}
           date={applied.date}
           chosen={vet.id === chosenId}
-          inView={index >= firstInView && index <= lastInView}
+          index={index}
+          view={view}
           onOpen={onOpen}
           onPick={onPick}
         />
       )}
       empty={emptyState(search)}
       viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={noteView}
+      onViewableItemsChanged={view.note}
       initialNumToRender={FIRST_SCREENFUL}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
       onEndReachedThreshold={2}
       windowSize={5}
-      ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.list}
     />
   );
 }
 
-// Cards carry their own margin, since the list leaves a `gap` out of its estimated lengths.
 const styles = StyleSheet.create({
-  list: { gap: 0, paddingHorizontal: 0 },
-  header: { marginBottom: space.gap },
+  list: { paddingHorizontal: 0 },
 });
