@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { brotliCompressSync } from 'node:zlib';
-import { newOwner, samplePhoto } from '../backend/testing/people.js';
+import { newOwner, samplePhoto, uniqueEmail } from '../backend/testing/people.js';
 import { MESSAGES } from '../rules/messages.js';
 import {
   assertAccessible,
@@ -22,13 +22,24 @@ const FIRST_SCRIPT_BYTES = 300_000;
 
 const pathOf = (page) => new URL(page.url()).pathname;
 
-test('the scripts that the page waits for fit their budget', async () => {
+test('the scripts that the page names fit their budget, and are enough to ask for a code', async () => {
   const html = await (await fetch(app.url)).text();
+  const named = [...html.matchAll(/<script src="([^"]+)"/g)].map(([, script]) => script);
   let bytes = 0;
-  for (const [, script] of html.matchAll(/<script src="([^"]+)"/g)) {
+  for (const script of named) {
     bytes += brotliCompressSync(await (await fetch(app.url + script)).arrayBuffer()).length;
   }
   assert.ok(bytes > 0 && bytes <= FIRST_SCRIPT_BYTES, `They take ${bytes} bytes.`);
+
+  const page = await app.open();
+  await page.route(
+    ({ pathname }) => pathname.endsWith('.js') && !named.includes(pathname),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await field(page, 'Email').fill(uniqueEmail());
+  await press(page, 'Email me a code');
+  await field(page, '6-digit code').waitFor();
 });
 
 test("the browser's Back, Forward and reload follow the screens", async () => {
@@ -83,12 +94,12 @@ test('a photo far above 5 MB is compressed and saved, and a file that is no phot
 });
 
 test('a screen whose script did not arrive offers Retry', async () => {
-  const page = await app.open();
+  const page = await app.open({ as: await newOwner(app.url), path: '/forum' });
   await page.route('**/__common-*', (route) => route.abort());
   await page.reload();
   await see(page, "This screen didn't open");
   await page.unrouteAll();
   await press(page, 'Retry');
-  await heading(page, 'Sign in').waitFor();
+  await heading(page, 'Forum').waitFor();
   assert.match(app.takePageErrors().join(), /Could not load/);
 });

@@ -1,5 +1,6 @@
 import { lazyScreen } from '../../components/lazyScreen';
 import { AUDIENCE } from '../../config/audiences';
+import SignIn from './SignIn';
 
 export default [
   {
@@ -7,7 +8,7 @@ export default [
     path: 'sign-in',
     title: 'Sign in',
     audiences: [AUDIENCE.signedOut],
-    component: lazyScreen(() => import('./SignIn')),
+    component: SignIn,
   },
   {
     name: 'RoleChoice',
