@@ -8,6 +8,7 @@ import { bookingWindow, freeSlotsByDay } from './slots.js';
 export const loadDiary = (db, vetId, now, viewerId = null) =>
   db.one(
     `SELECT v.id AS vet_id, v.user_id, v.listed, v.timezone, v.city_key,
+       to_json(v.species_treated) AS species_treated,
        s.slot_minutes, s.rules, s.blocked_dates, s.time_off,
        (SELECT coalesce(json_agg(json_build_object(
            'startAt', date_part('epoch', start_at) * 1000,

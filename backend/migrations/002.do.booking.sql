@@ -141,12 +141,17 @@ CREATE TABLE free_slots (
   -- The same within local_date, for a search by date.
   previous_that_day_at timestamptz NOT NULL,
   city_key text COLLATE "C" NOT NULL,
+  species_bits smallint NOT NULL,
   PRIMARY KEY (vet_id, start_at)
 );
-CREATE INDEX ON free_slots (city_key, start_at, vet_id, previous_at);
-CREATE INDEX ON free_slots (start_at, vet_id, previous_at);
-CREATE INDEX ON free_slots (city_key, local_date, start_at, vet_id, previous_that_day_at);
-CREATE INDEX ON free_slots (local_date, start_at, vet_id, previous_that_day_at);
+CREATE INDEX ON free_slots (city_key, start_at, vet_id, previous_at)
+  INCLUDE (species_bits);
+CREATE INDEX ON free_slots (start_at, vet_id, previous_at)
+  INCLUDE (species_bits);
+CREATE INDEX ON free_slots (city_key, local_date, start_at, vet_id, previous_that_day_at)
+  INCLUDE (species_bits);
+CREATE INDEX ON free_slots (local_date, start_at, vet_id, previous_that_day_at)
+  INCLUDE (species_bits);
 
 -- How far ahead each vet's rows in free_slots are complete.
 CREATE TABLE free_slot_horizons (

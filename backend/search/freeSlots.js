@@ -7,6 +7,7 @@ import { isoInstant } from '../core/isoText.js';
 import { forEachInTurn } from '../core/jobs.js';
 import { LAST_NUMBER } from '../core/paging.js';
 import { lockVet } from '../vets/profiles.js';
+import { speciesBits } from './speciesBits.js';
 
 /** One to two days past the booking window, so the daily extension has a day to finish in. */
 export const horizonAt = (now) => (Math.floor(now / DAY) + 2) * DAY + LATEST_BOOKING;
@@ -27,19 +28,22 @@ export function freeSlotRows(diary, now) {
 }
 
 /** Makes the vet's stored rows that start from `from` to `to` equal `rows`, writing only changes. */
-const storeRows = (tx, { vetId, cityKey }, rows, { from, to }) =>
+const storeRows = (tx, { vetId, cityKey, speciesTreated }, rows, { from, to }) =>
   tx.queue(
     `WITH gone AS (
        DELETE FROM free_slots
        WHERE vet_id = $1 AND start_at BETWEEN $2 AND $3 AND start_at <> ALL ($4::timestamptz[]))
-     INSERT INTO free_slots (start_at, previous_at, previous_that_day_at, local_date, vet_id, city_key)
-     SELECT *, $1::uuid, $8::text
+     INSERT INTO free_slots (start_at, previous_at, previous_that_day_at, local_date,
+       vet_id, city_key, species_bits)
+     SELECT *, $1::uuid, $8::text, $9::smallint
      FROM unnest($4, $5::timestamptz[], $6::timestamptz[], $7::date[])
-     EXCEPT SELECT start_at, previous_at, previous_that_day_at, local_date, vet_id, city_key
+     EXCEPT SELECT start_at, previous_at, previous_that_day_at, local_date,
+       vet_id, city_key, species_bits
      FROM free_slots WHERE vet_id = $1 AND start_at BETWEEN $2 AND $3
      ON CONFLICT (vet_id, start_at) DO UPDATE SET
        previous_at = excluded.previous_at, previous_that_day_at = excluded.previous_that_day_at,
-       local_date = excluded.local_date, city_key = excluded.city_key`,
+       local_date = excluded.local_date, city_key = excluded.city_key,
+       species_bits = excluded.species_bits`,
     [
       ...[vetId, new Date(from), new Date(to)],
       rows.map((row) => isoInstant(row.startAt)),
@@ -47,6 +51,7 @@ const storeRows = (tx, { vetId, cityKey }, rows, { from, to }) =>
       rows.map((row) => isoInstant(row.previousThatDayAt)),
       rows.map((row) => row.localDate),
       cityKey,
+      speciesBits(speciesTreated),
     ],
   );
 

@@ -1,9 +1,10 @@
 import { DAY, epochOf, HOUR, SECOND } from '../../rules/time.js';
 import { presentSlot } from '../availability/diary.js';
 import { bookingWindow } from '../availability/slots.js';
+import { dateOfDay } from '../core/isoText.js';
 import { FIRST_ID, LAST_NUMBER, pageOf, readCursor } from '../core/paging.js';
 import { fold, wordPatterns } from '../core/searchText.js';
-import { utcOffsetMinutes } from '../core/zones.js';
+import { localDay, utcOffsetMinutes } from '../core/zones.js';
 import { candidatesStatement, pageStatement } from './statements.js';
 
 // Up to this many vets, looking each one up is quicker than scanning slots for them.
@@ -35,11 +36,13 @@ async function fewMatchingVets(db, filters) {
 
 const placeOf = ({ id, nextSlots: [first] }) => [first ? first * SECOND : LAST_NUMBER, id];
 
-function presentCard(card) {
-  const nextSlots = card.nextSlots.map((seconds) => {
-    const startAt = seconds * SECOND;
-    return presentSlot({ startAt, utcOffsetMinutes: utcOffsetMinutes(card.timezone, startAt) });
-  });
+function presentCard(card, date) {
+  const nextSlots = card.nextSlots
+    .map((seconds) => seconds * SECOND)
+    .filter((startAt) => !date || dateOfDay(localDay(card.timezone, startAt)) === date)
+    .map((startAt) =>
+      presentSlot({ startAt, utcOffsetMinutes: utcOffsetMinutes(card.timezone, startAt) }),
+    );
   return { ...card, nextSlots };
 }
 
@@ -52,5 +55,5 @@ export async function searchVets(db, { city, species, date, q, cursor, limit }, 
   const after =
     startAt < window.from ? { startAt: window.from, vetId: FIRST_ID } : { startAt, vetId };
   const { cards } = await db.one(...pageStatement(filters, { window, after, limit }));
-  return pageOf(cards, limit, placeOf, presentCard);
+  return pageOf(cards, limit, placeOf, (card) => presentCard(card, date));
 }

@@ -1,6 +1,7 @@
 // The SQL of a search. Its text depends only on which filters are present, so it is prepared once.
 // Each join is written as a LATERAL subquery with a LIMIT, which leaves the planner one order.
 import { LAST_NUMBER } from '../core/paging.js';
+import { speciesBits } from './speciesBits.js';
 
 const SLOTS_A_CARD = 3;
 
@@ -38,14 +39,15 @@ export const candidatesStatement = (filters, indexedWord, limit) =>
 
 /** Reads free slots in order of time, keeps each vet's first, and stops when the page is full. */
 function byScanningSlots(param, filters, { from, inRange, bookable, cursor, count }) {
-  const { cityKey, date } = filters;
+  const { cityKey, species, date } = filters;
   // Without the city, so that a vet is fetched by primary key.
   const matches = vetMatches(param, { ...filters, cityKey: null });
   const city = cityKey && param(cityKey);
+  const treats = species && `f.species_bits & ${param(speciesBits([species]))} <> 0`;
   const withFreeSlots = `
     SELECT v.*, f.start_at FROM free_slots f,
       LATERAL (SELECT ${CARD} FROM vets v WHERE v.id = f.vet_id AND ${matches} LIMIT 1) v
-    WHERE ${all(inRange, city && `f.city_key = ${city}`)}
+    WHERE ${all(inRange, city && `f.city_key = ${city}`, treats)}
       AND f.${date ? 'previous_that_day_at' : 'previous_at'} < ${from}
       AND (f.start_at, f.vet_id) > ${cursor}
     ORDER BY f.start_at, f.vet_id LIMIT ${count}`;
@@ -72,14 +74,15 @@ const byLookingUpVets = (param, { vetIds, date }, { bookable, cursor, count }) =
     WHERE (coalesce(first.start_at, ${NEVER}), id) > ${cursor} ${date ? 'AND first.start_at IS NOT NULL' : ''}
     ORDER BY 2, 1 LIMIT ${count}) soonest USING (id)`;
 
-/** The cards that follow `after`, which is inside the window, with `nextSlots` as seconds since 1970. */
+/**
+ * The cards that follow `after`, which is inside the window. `nextSlots` are seconds since 1970.
+ * They come from the primary key alone, so they may run past the date that was asked for.
+ */
 export const pageStatement = (filters, { window, after, limit }) =>
   statement((param) => {
     const from = param(new Date(window.from));
-    const inRange = all(
-      `f.start_at <= ${param(new Date(window.to))}`,
-      filters.date && `f.local_date = ${param(filters.date)}`,
-    );
+    const inWindow = `f.start_at <= ${param(new Date(window.to))}`;
+    const inRange = all(inWindow, filters.date && `f.local_date = ${param(filters.date)}`);
     const parts = {
       from,
       inRange,
@@ -88,7 +91,7 @@ export const pageStatement = (filters, { window, after, limit }) =>
       count: param(limit + 1),
     };
     const page = (filters.vetIds ? byLookingUpVets : byScanningSlots)(param, filters, parts);
-    const nextSlots = firstSlotOf('v.id', `f.start_at >= v.start_at AND ${inRange}`, SLOTS_A_CARD);
+    const nextSlots = firstSlotOf('v.id', `f.start_at >= v.start_at AND ${inWindow}`, SLOTS_A_CARD);
     // One JSON value: the driver takes longer over 200 separate ones than the database does.
     return `
       SELECT to_json(ARRAY(
