@@ -21,12 +21,13 @@ function Row({ onLayout, onFocusCapture, children }) {
 }
 
 /** The list reports its end only once, so a report that comes during a refetch has to wait. */
-function useNextPage({ hasNextPage, isFetching, isError, fetchNextPage }, count) {
+function useNextPage({ hasNextPage, isFetching, isError, requestId, fetchNextPage }, count) {
   const [countAtEnd, setCountAtEnd] = useState(null);
   const isDue = countAtEnd === count && hasNextPage && !isFetching && !isError;
   useEffect(() => {
     if (isDue) fetchNextPage();
-  }, [isDue, fetchNextPage]);
+    // A quick refetch can come and go between two renders, changing only `requestId`.
+  }, [isDue, requestId, fetchNextPage]);
   return () => setCountAtEnd(count);
 }
 

@@ -71,7 +71,7 @@ test('a vet who slips onto the next page is shown once', async () => {
     [SEARCH]: ({ params }) =>
       params.cursor ? page([cardOf(OKOYE), LIND]) : page([cardOf(OKOYE)], 'more'),
   });
-  await tap('Show more');
+  await press('Show more');
   await screen.findByText('Dr Tomas Lind');
   expect(vetsShown()).toEqual(['Dr Amara Okoye', 'Dr Tomas Lind']);
 });
