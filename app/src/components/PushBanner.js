@@ -5,14 +5,14 @@ import { noticeTitle } from '../../../rules/notices.js';
 import { SECOND } from '../../../rules/time.js';
 import { pushService } from '../api/pushService';
 import { useOpenNotice } from '../hooks/useOpenNotice';
-import { colors, radius, space, widths } from '../styles/theme';
+import { colors, radius, size, space, widths } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { NoticeSummary } from './NoticeSummary';
 import { Touchable } from './Touchable';
 
 const SHOWN_FOR = 6 * SECOND;
 
-/** A push, as an open app shows it: the latest notice, over the top of the screen. */
+/** A push, as an open app shows it: the latest notice, just under the screen's header. */
 export function PushBanner() {
   const [notice, setNotice] = useState(null);
   const openNotice = useOpenNotice();
@@ -31,7 +31,11 @@ export function PushBanner() {
     openNotice(notice);
   }
   return (
-    <View role="log" aria-label="New notification" style={[styles.layer, { top: top + space.sm }]}>
+    <View
+      role="log"
+      aria-label="New notification"
+      style={[styles.layer, { top: top + size.header }]}
+    >
       {notice && (
         <View style={styles.banner}>
           <Touchable onPress={open} style={styles.opener}>

@@ -2,7 +2,7 @@ import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useCountUnreadNoticesQuery } from '../api/notices';
 import { layout } from '../styles/layout';
-import { space } from '../styles/theme';
+import { size, space } from '../styles/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -44,7 +44,7 @@ export function ScreenHeader({ title, actions, style }) {
 }
 
 const styles = StyleSheet.create({
-  header: { ...layout.row, gap: 0, minHeight: 56 },
+  header: { ...layout.row, gap: 0, minHeight: size.header },
   back: { marginLeft: -10, marginRight: 2 },
   actions: { ...layout.row, gap: space.xs, marginRight: -space.sm },
 });

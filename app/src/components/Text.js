@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { typography } from '../styles/theme';
 
 /** `heading` is the level (1 to 3) at which screen readers list the text. */
@@ -6,8 +6,10 @@ export function Text({ variant = 'body', color, center, heading, style, ...props
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[typography[variant], color && { color }, center && { textAlign: 'center' }, style]}
+      style={[styles[variant], color && { color }, center && styles.center, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' } });
