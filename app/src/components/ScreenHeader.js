@@ -46,5 +46,5 @@ export function ScreenHeader({ title, actions, style }) {
 const styles = StyleSheet.create({
   header: { ...layout.row, gap: 0, minHeight: size.header },
   back: { marginLeft: -10, marginRight: 2 },
-  actions: { ...layout.row, gap: space.xs, marginRight: -space.sm },
+  actions: { ...layout.row, maxWidth: '40%', gap: space.xs, marginRight: -space.sm },
 });

@@ -6,10 +6,15 @@ export function Text({ variant = 'body', color, center, heading, style, ...props
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[styles[variant], color && { color }, center && styles.center, style]}
+      style={[styles.text, styles[variant], color && { color }, center && styles.center, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...typography, center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typography,
+  // Without this, a browser lets a long word push its row off the screen.
+  text: { minWidth: 0 },
+  center: { textAlign: 'center' },
+});

@@ -66,5 +66,5 @@ export default function Notices() {
 const styles = StyleSheet.create({
   dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.danger },
   sent: { marginTop: space.xs },
-  markAll: { marginRight: space.sm },
+  markAll: { flexShrink: 1, marginRight: space.sm },
 });
