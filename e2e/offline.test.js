@@ -48,6 +48,7 @@ test('offline, a pet can be read but not saved, and the edit goes through once o
 
   await page.context().setOffline(false);
   await seeNo(page, OFFLINE);
+  await see(page, 'Try again now.');
   await press(page, 'Save');
   await see(page, 'Beagle');
   assert.equal((await owner.get(`/pets/v1/${owner.pet.id}`)).breed, 'Beagle');

@@ -57,6 +57,7 @@ test('7. Late cancellation blocked', async () => {
   const visit = await bookConfirmed(owner, vet, { startAt: tomorrowAt('15:00') });
   const owners = await openVisit(owner, visit);
   await see(owners, 'Move visit');
+  await owners.waitForLoadState('networkidle');
 
   await app.setClock(epochOf(visit.startAt) - 90 * MINUTE);
   await owners.clock.fastForward(15_000); // to the app's next look at its clock

@@ -12,7 +12,8 @@ export function watchConnection(store) {
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health/v1`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async () => true,
+    // Any answer will do, but one that is left unread keeps its request open.
+    reachabilityTest: (response) => response.text().then(() => true),
     useNativeReachability: false,
   });
 

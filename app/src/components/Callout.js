@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { OFFLINE_WRITE } from '../api/failures';
+import { useOnline } from '../hooks/useOnline';
 import { layout } from '../styles/layout';
 import { radius, space, tones } from '../styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+const BACK_ONLINE = "That wasn't sent while you were offline. Try again now.";
 
 const ICONS = {
   danger: 'alert-circle-outline',
@@ -46,7 +50,10 @@ export function Callout({
 
 /** Shows a request's failure, if there is one. */
 export function FailureNote({ failure }) {
-  return failure ? <Callout tone="danger" message={failure.message} /> : null;
+  const online = useOnline();
+  if (!failure) return null;
+  const isStale = online && failure.message === OFFLINE_WRITE.message;
+  return <Callout tone="danger" message={isStale ? BACK_ONLINE : failure.message} />;
 }
 
 const styles = StyleSheet.create({

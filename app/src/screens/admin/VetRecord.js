@@ -51,7 +51,7 @@ export function VetRecord({ vet, onVerdict }) {
       <View style={styles.head}>
         <Avatar name={vet.fullName} photoId={vet.photoId} />
         <View style={styles.names}>
-          <View style={styles.grows}>
+          <View style={styles.name}>
             <Text variant="strong" heading={2}>
               {vet.fullName}
             </Text>
@@ -96,6 +96,7 @@ export function VetRecord({ vet, onVerdict }) {
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', gap: space.gap },
   names: { ...layout.wrap, flex: 1, rowGap: space.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
   grows: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   details: { gap: space.xs },
   licence: {

@@ -58,7 +58,7 @@ export function DayHours({ weekday, ranges, fault, expanded, onExpand, onChange,
         onPress={press}
         style={styles.heading}
       >
-        <Text variant="strong" color={isClosed ? colors.quiet : undefined} style={layout.fill}>
+        <Text variant="strong" color={isClosed ? colors.quiet : undefined} style={styles.name}>
           {day}
         </Text>
         {!isEditing && (
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   day: { gap: 0 },
   faulty: { paddingBottom: space.gap },
   heading: { ...layout.row, minHeight: size.control, paddingVertical: space.sm },
+  name: { flexGrow: 1 },
   summary: { flexShrink: 1, textAlign: 'right' },
   range: { ...layout.wrap, justifyContent: 'flex-end', rowGap: 0 },
   // Room for "09:00 AM": on the narrowest phones the bin moves to a line of its own.
